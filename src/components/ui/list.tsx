@@ -1,0 +1,80 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CardSegment } from '@/components/ui/card-segment';
+import { Divider } from '@/components/ui/divider';
+import { useRefreshControl } from '@/components/ui/use-refresh-control';
+import { CONTENT_COLUMN, SPACING } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
+
+export interface ListProps<Item> extends FlashListProps<Item> {
+  data: readonly Item[];
+  renderItem: NonNullable<FlashListProps<Item>['renderItem']>;
+  onRefresh?: () => Promise<unknown>;
+  isLoadingMore?: boolean;
+}
+
+/** A virtualised list in the screen's content column, keyed by the `id` of its items. */
+export function List<Item extends { id: string }>({
+  onRefresh,
+  isLoadingMore = false,
+  ...props
+}: ListProps<Item>) {
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  const refreshControl = useRefreshControl(onRefresh);
+  return (
+    <View style={styles.column}>
+      <FlashList
+        keyExtractor={(item) => item.id}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        // By default FlashList scrolls past items that are inserted at the top, which hides them.
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={refreshControl}
+        contentContainerStyle={{
+          paddingHorizontal: SPACING.lg,
+          paddingBottom: insets.bottom + SPACING.lg,
+        }}
+        ListFooterComponent={
+          isLoadingMore ? (
+            <ActivityIndicator aria-label="Loading" color={theme.accent} style={styles.spinner} />
+          ) : null
+        }
+        {...props}
+      />
+    </View>
+  );
+}
+
+/** A `List` whose rows share one card. */
+export function RowList<Item extends { id: string }>({ renderItem, ...props }: ListProps<Item>) {
+  const lastIndex = props.data.length - 1;
+  return (
+    <List
+      {...props}
+      renderItem={(info) => (
+        <CardSegment isFirst={info.index === 0} isLast={info.index === lastIndex}>
+          {info.index > 0 && <Divider isInset />}
+          {renderItem(info)}
+        </CardSegment>
+      )}
+    />
+  );
+}
+
+/** A `List` whose items are cards of their own. */
+export function CardList<Item extends { id: string }>(props: ListProps<Item>) {
+  return <List ItemSeparatorComponent={CardGap} {...props} />;
+}
+
+function CardGap() {
+  return <View style={styles.cardGap} />;
+}
+
+const styles = StyleSheet.create({
+  column: { ...CONTENT_COLUMN, flex: 1 },
+  spinner: { padding: SPACING.lg },
+  cardGap: { height: SPACING.md },
+});

@@ -1,0 +1,21 @@
+/** Text limits of the API, in characters. */
+export const MAX_LENGTH = {
+  email: 254,
+  displayName: 80,
+  organisationName: 80,
+  toolName: 60,
+  assetTag: 40,
+  toolAttribute: 80,
+  qrValue: 200,
+  note: 500,
+  ticketTitle: 80,
+  ticketDescription: 1000,
+  resolution: 1000,
+  comment: 1000,
+} as const;
+
+export const MIN_LENGTH = { organisationName: 2, ticketTitle: 3 } as const;
+
+export const SIGN_IN_CODE_LENGTH = 6;
+
+export const MAX_PHOTO_COUNT = 3;
