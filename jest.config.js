@@ -1,0 +1,33 @@
+const UNCOMPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@shopify/flash-list',
+  'toastify-react-native',
+];
+
+function createProject(platform) {
+  const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/tests', '<rootDir>/src'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
+    // Tests run src/ as Metro ships it: through React Compiler.
+    transform: { [`^${__dirname}/src/.+\\.tsx?$`]: ['babel-jest', { caller }] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
+      '/node_modules/(react-native-worklets/plugin|@react-native/babel-preset)/',
+    ],
+    clearMocks: true,
+  };
+}
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  // The first test of a file pays for transforming React Native when the cache is cold.
+  testTimeout: 120_000,
+};
