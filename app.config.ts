@@ -58,6 +58,10 @@ const config: ExpoConfig = {
     bundleIdentifier: 'app.pegboard.mobile',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // Local networking lets a debug build reach Metro.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: 'app.pegboard.mobile',

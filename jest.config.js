@@ -14,6 +14,7 @@ function createProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/tests', '<rootDir>/src'],
+    testPathIgnorePatterns: ['<rootDir>/tests/release/'],
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
     // Tests run src/ as Metro ships it: through React Compiler.
@@ -27,7 +28,11 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: [createProject('ios'), createProject('android')],
+  projects: [
+    createProject('ios'),
+    createProject('android'),
+    { displayName: 'release', roots: ['<rootDir>/tests/release'] },
+  ],
   // The first test of a file pays for transforming React Native when the cache is cold.
   testTimeout: 120_000,
 };
