@@ -78,6 +78,18 @@ class AdminRequiredError(ForbiddenError):
         super().__init__(ErrorCode.FORBIDDEN, "Only an administrator can do this")
 
 
+class InviteRequiredError(ForbiddenError):
+    def __init__(self) -> None:
+        super().__init__(ErrorCode.INVITE_REQUIRED, "Ask your administrator for an invite")
+
+
+class UserDeactivatedError(ForbiddenError):
+    def __init__(self) -> None:
+        super().__init__(
+            ErrorCode.USER_DEACTIVATED, "Your account is deactivated. Ask your administrator."
+        )
+
+
 class NotFoundError(DomainError):
     status = HTTPStatus.NOT_FOUND
 
@@ -87,6 +99,11 @@ class NotFoundError(DomainError):
 
 class ConflictError(DomainError):
     status = HTTPStatus.CONFLICT
+
+
+class ClientIdReusedError(ConflictError):
+    def __init__(self) -> None:
+        super().__init__(ErrorCode.CLIENT_ID_REUSED, "This was already saved with other details")
 
 
 class PayloadTooLargeError(DomainError):

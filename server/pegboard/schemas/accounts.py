@@ -9,6 +9,7 @@ from pegboard.schemas.base import WriteRequest
 from pegboard.schemas.fields import SINGLE_LINE, Email, limit_length
 from pegboard.schemas.users import UserSchema
 
+MAX_DISPLAY_NAME_LENGTH = 80
 _TIME_ZONES = available_timezones()
 
 
@@ -18,7 +19,7 @@ def _validate_time_zone(name: str) -> str:
     return name
 
 
-DisplayName = Annotated[str, limit_length(1, 60), SINGLE_LINE]
+DisplayName = Annotated[str, limit_length(1, MAX_DISPLAY_NAME_LENGTH), SINGLE_LINE]
 OrganisationName = Annotated[str, limit_length(2, 80), SINGLE_LINE]
 TimeZone = Annotated[str, AfterValidator(_validate_time_zone), Field(examples=["America/Chicago"])]
 

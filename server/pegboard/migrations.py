@@ -1,0 +1,16 @@
+"""Alembic from Python, for a database other than the one at DATABASE_URL."""
+
+from pathlib import Path
+
+from alembic import command
+from alembic.config import Config
+
+_PYPROJECT_PATH = Path(__file__).parents[1] / "pyproject.toml"
+
+
+def create_alembic_config(database_url: str) -> Config:
+    return Config(toml_file=_PYPROJECT_PATH, attributes={"database_url": database_url})
+
+
+def upgrade_database(database_url: str) -> None:
+    command.upgrade(create_alembic_config(database_url), "head")

@@ -1,0 +1,1 @@
+"""What every route shares: authentication, validation, writes and error responses."""

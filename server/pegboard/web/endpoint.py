@@ -1,0 +1,63 @@
+from collections.abc import Callable
+from functools import wraps
+from http import HTTPStatus
+from inspect import signature
+
+import spectree
+from flask import Response
+from pydantic import BaseModel
+
+from pegboard.schemas.errors import ErrorResponse
+from pegboard.web.authentication import Access, authorise_request
+from pegboard.web.spec import api_spec
+
+# A view returns a model, JSON text, a finished response such as a file, or nothing.
+View = Callable[..., BaseModel | str | Response | None]
+
+
+def define_endpoint(
+    access: Access,
+    response_model: type[BaseModel] | None,
+    status: HTTPStatus = HTTPStatus.OK,
+) -> Callable[[View], Callable[..., Response]]:
+    """Authorise the caller, validate the request, and describe the view in OpenAPI.
+
+    The view receives its parameters `query`, `json` and `form` as the models that annotate them.
+    """
+
+    def decorate_view(view: View) -> Callable[..., Response]:
+        tag = view.__module__.rpartition(".")[2]
+        models = {f"HTTP_{code}": ErrorResponse for code in _list_error_statuses(view, access, tag)}
+        validated_view: View = api_spec.validate(
+            resp=spectree.Response(**{f"HTTP_{status}": response_model}, **models),
+            tags=[tag],
+            security=None if access is Access.PUBLIC else {"bearer": []},
+        )(view)
+
+        @wraps(validated_view)
+        def handle_request(**path_parameters: object) -> Response:
+            authorise_request(access)
+            result = validated_view(**path_parameters)
+            if isinstance(result, Response):
+                return result
+            body = result.model_dump_json() if isinstance(result, BaseModel) else result
+            return Response(body, status, content_type="application/json")
+
+        return handle_request
+
+    return decorate_view
+
+
+def _list_error_statuses(view: View, access: Access, tag: str) -> list[HTTPStatus]:
+    statuses = [HTTPStatus.BAD_REQUEST, HTTPStatus.SERVICE_UNAVAILABLE]
+    if access is not Access.PUBLIC:
+        statuses += [HTTPStatus.UNAUTHORIZED, HTTPStatus.FORBIDDEN, HTTPStatus.NOT_FOUND]
+    if signature(view).parameters.keys() & {"json", "form"}:
+        statuses += [
+            HTTPStatus.CONFLICT,
+            HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
+            HTTPStatus.UNSUPPORTED_MEDIA_TYPE,
+        ]
+    if tag == "auth":
+        statuses += [HTTPStatus.FORBIDDEN, HTTPStatus.TOO_MANY_REQUESTS]
+    return sorted(set(statuses))

@@ -1,0 +1,53 @@
+import email.policy
+import re
+import socket
+from contextlib import contextmanager
+from email import message_from_bytes
+
+from aiosmtpd.controller import Controller
+
+
+class Mailbox:
+    """An aiosmtpd handler that keeps each message, after refusing `failure_count` of them."""
+
+    def __init__(self, port):
+        self.port = port
+        self.clear()
+
+    def clear(self):
+        self.messages = []
+        self.failure_count = 0
+
+    @property
+    def recipients(self):
+        return [message["To"] for message in self.messages]
+
+    def get_body(self, recipient):
+        """Return the text of the latest message to `recipient`."""
+        messages = [message for message in self.messages if message["To"] == recipient]
+        return messages[-1].get_content()
+
+    def get_code(self, recipient):
+        return re.search(r"\d{6}", self.get_body(recipient)).group()
+
+    async def handle_DATA(self, _server, _session, envelope):  # noqa: N802 - aiosmtpd's hook name.
+        if self.failure_count:
+            self.failure_count -= 1
+            return "451 Try again later"
+        self.messages.append(message_from_bytes(envelope.content, policy=email.policy.default))
+        return "250 OK"
+
+
+def find_free_port():
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        return listener.getsockname()[1]
+
+
+@contextmanager
+def run_smtp_server(mailbox):
+    controller = Controller(mailbox, hostname="127.0.0.1", port=mailbox.port)
+    controller.start()
+    try:
+        yield mailbox
+    finally:
+        controller.stop()
