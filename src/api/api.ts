@@ -1,0 +1,33 @@
+import type { Services } from '@/device/services';
+
+import { createAccountApi } from './accounts';
+import { type ClientOptions, createHttpClient } from './client';
+import { createCustodyApi } from './custody';
+import { createEventApi } from './events';
+import { createInviteApi } from './invites';
+import { createMediaApi } from './media';
+import { createTicketApi } from './tickets';
+import { createToolApi } from './tools';
+import { createTransferApi } from './transfers';
+import { createUserApi } from './users';
+
+export type Api = ReturnType<typeof createApi>;
+
+/** Returns one function per endpoint, named after its operation id in `server/openapi.json`. */
+export function createApi(
+  services: Pick<Services, 'api' | 'appendFile'>,
+  options: ClientOptions = {},
+) {
+  const http = createHttpClient(services.api, options);
+  return {
+    ...createAccountApi(http),
+    ...createCustodyApi(http),
+    ...createEventApi(http),
+    ...createInviteApi(http),
+    ...createMediaApi(http, services.appendFile),
+    ...createTicketApi(http),
+    ...createToolApi(http),
+    ...createTransferApi(http),
+    ...createUserApi(http),
+  };
+}

@@ -1,0 +1,37 @@
+import type { AxiosInstance } from 'axios';
+
+import type { Services } from '@/device/services';
+
+import { createAuthHeaders, getResponseData } from './client';
+import type { UploadPhotoResponse } from './generated';
+
+export type MediaSize = 'full' | 'thumbnail';
+
+export interface MediaSource {
+  uri: string;
+  headers: Record<string, string>;
+}
+
+const UPLOAD_TIMEOUT_MS = 60_000;
+
+export function createMediaApi(http: AxiosInstance, appendFile: Services['appendFile']) {
+  return {
+    uploadPhoto: async (uri: string, clientId: string) => {
+      const form = new FormData();
+      form.append('client_id', clientId);
+      await appendFile(form, 'file', { uri, name: 'photo.jpg', type: 'image/jpeg' });
+      return http
+        .postForm<UploadPhotoResponse>('/media', form, { timeout: UPLOAD_TIMEOUT_MS })
+        .then(getResponseData);
+    },
+  };
+}
+
+export function createMediaSource(
+  baseUrl: string,
+  token: string,
+  key: string,
+  size: MediaSize,
+): MediaSource {
+  return { uri: `${baseUrl}/media/${key}?size=${size}`, headers: createAuthHeaders(token) };
+}

@@ -1,0 +1,18 @@
+import type { EventFilter } from '@/lib/pending-rows';
+
+import type { TicketStatus } from './generated';
+
+/** Each session has a query cache of its own, so no key names the user. */
+export const queryKeys = {
+  account: ['account'],
+  toolDetail: (toolId: string) => ['tools', toolId],
+  toolEvents: (toolId: string) => ['tools', toolId, 'events'],
+  events: (filter: EventFilter) => ['events', filter],
+  tickets: (status?: TicketStatus) => ['tickets', { status }],
+  ticketCounts: ['tickets', 'counts'],
+  ticketDetail: (ticketId: string) => ['tickets', ticketId],
+  colleagues: ['colleagues'],
+  users: ['users'],
+  userDetail: (userId: string) => ['users', userId],
+  invites: ['invites'],
+};
