@@ -1,0 +1,35 @@
+import type { KeyValueStorage } from '@/device/key-value-storage';
+import { parseJson } from '@/lib/json';
+import { type PendingAction, pendingActionSchema } from '@/lib/pending-action';
+
+import { getQueuePrefix } from './storage-keys';
+
+/** Stores each action under a key of its own, so that no write can damage another action. */
+export class ActionRepository {
+  private readonly prefix: string;
+
+  constructor(
+    private readonly storage: KeyValueStorage,
+    userId: string,
+  ) {
+    this.prefix = getQueuePrefix(userId);
+  }
+
+  /** An unreadable entry is counted and left in storage. */
+  async loadActions(): Promise<{ actions: PendingAction[]; unreadableCount: number }> {
+    const keys = await this.storage.getAllKeys();
+    const entries = await this.storage.multiGet(keys.filter((key) => key.startsWith(this.prefix)));
+    const actions = entries.flatMap(([, text]) => parseJson(text, pendingActionSchema) ?? []);
+    return { actions, unreadableCount: entries.length - actions.length };
+  }
+
+  /** Rejects an action that `loadActions` could not read back. */
+  async saveAction(action: PendingAction): Promise<void> {
+    const text = JSON.stringify(pendingActionSchema.parse(action));
+    await this.storage.setItem(this.prefix + action.client_id, text);
+  }
+
+  deleteAction(clientId: string): Promise<void> {
+    return this.storage.removeItem(this.prefix + clientId);
+  }
+}

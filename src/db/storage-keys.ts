@@ -1,0 +1,18 @@
+/** Raising this abandons all stored data, so it needs a migration of the queued actions. */
+const FORMAT_VERSION = 1;
+
+const ROOT = `v${FORMAT_VERSION}`;
+
+export const ACCOUNT_KEY = `${ROOT}/account`;
+
+/** Everything under this prefix can be fetched again, and is deleted on sign-out. */
+export const CACHE_PREFIX = `${ROOT}/cache/`;
+
+export function getCacheKey(userId: string, name: string): string {
+  return `${CACHE_PREFIX}${userId}/${name}`;
+}
+
+/** Everything under this prefix exists nowhere else, and is kept on sign-out. */
+export function getQueuePrefix(userId: string): string {
+  return `${ROOT}/queue/${userId}/`;
+}

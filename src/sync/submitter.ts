@@ -1,0 +1,156 @@
+import type { Tool } from '@/api/generated';
+import { type ActionDetails, getTicketFields, type PendingAction } from '@/lib/pending-action';
+import type { ToolIndex } from '@/lib/tool-index';
+
+import { type ActionQueue, NOT_ATTEMPTED } from './action-queue';
+import type { FailureNotifier } from './failure-notifier';
+import type { Replayer } from './replayer';
+import type { SyncStore } from './sync-store';
+
+export type ActionInput = ActionDetails & {
+  toolId: string;
+  /** For a check-in. */
+  returnPhotoUris?: readonly string[];
+  /** For a problem report, or the ticket of a check-in. */
+  ticketPhotoUris?: readonly string[];
+};
+
+export type SubmitOutcome =
+  /** `tool` is the server's when synced, and the prediction when pending. */
+  | { status: 'synced' | 'pending'; tool: Tool }
+  /** An action with photos or a ticket stays in the queue as failed, under `keptActionId`. */
+  | { status: 'refused'; message: string; keptActionId: string | null }
+  | { status: 'not_stored'; message: string };
+
+export interface SubmitContext {
+  user: PendingAction['user'];
+  /** The `keptActionId` of this form's previous, refused submission, which this one replaces. */
+  replacedActionId?: string;
+}
+
+interface SubmitterOptions {
+  queue: ActionQueue;
+  replayer: Replayer;
+  notifier: FailureNotifier;
+  store: SyncStore;
+  tools: ToolIndex;
+  createUuid: () => string;
+}
+
+interface Submission {
+  inputText: string;
+  outcome: Promise<SubmitOutcome>;
+  /** On the clock of `performance.now`. */
+  expiresAt: number;
+}
+
+const REPLY_TIMEOUT_MS = 1500;
+
+// Covers the taps that land while a sheet is closing.
+const REPEAT_WINDOW_MS = 2000;
+
+const NOT_STORED_MESSAGE = "Couldn't save this on your phone. Free up some space and try again.";
+
+export function isAccepted(
+  outcome: SubmitOutcome,
+): outcome is Extract<SubmitOutcome, { tool: Tool }> {
+  return outcome.status === 'synced' || outcome.status === 'pending';
+}
+
+/** The one write path of field work, online or not: store the action, then send it. */
+export class Submitter {
+  private readonly latestSubmissions = new Map<string, Submission>();
+
+  constructor(private readonly options: SubmitterOptions) {}
+
+  /** Never rejects. An immediate repeat of a tool's latest input shares that input's outcome. */
+  async submitAction(input: ActionInput, context: SubmitContext): Promise<SubmitOutcome> {
+    const inputText = JSON.stringify(input);
+    const latest = this.latestSubmissions.get(input.toolId);
+    if (latest?.inputText === inputText && performance.now() < latest.expiresAt) {
+      return latest.outcome;
+    }
+
+    const submission = {
+      inputText,
+      outcome: this.storeAndSend(input, context),
+      expiresAt: Infinity,
+    };
+    this.latestSubmissions.set(input.toolId, submission);
+    const outcome = await submission.outcome;
+    submission.expiresAt = isAccepted(outcome) ? performance.now() + REPEAT_WINDOW_MS : 0;
+    return outcome;
+  }
+
+  private async storeAndSend(input: ActionInput, context: SubmitContext): Promise<SubmitOutcome> {
+    const { tools, notifier, queue } = this.options;
+    const tool = tools.getTool(input.toolId);
+    if (!tool) return { status: 'not_stored', message: "This tool isn't on your phone yet." };
+
+    let clientId: string;
+    try {
+      clientId = await this.storeAction(input, tool, context);
+    } catch (error) {
+      console.warn(`Could not store the ${input.kind} action for tool ${tool.id}`, error);
+      return { status: 'not_stored', message: NOT_STORED_MESSAGE };
+    }
+
+    notifier.mutedIds.add(clientId);
+    await this.waitForReplay();
+    notifier.mutedIds.delete(clientId);
+
+    const action = queue.findAction(clientId);
+    if (action?.is_failed) return this.settleRefusal(action);
+    return { status: action ? 'pending' : 'synced', tool: tools.getTool(tool.id) ?? tool };
+  }
+
+  private async storeAction(
+    { toolId, returnPhotoUris = [], ticketPhotoUris = [], ...details }: ActionInput,
+    { name, asset_tag, category, checkout_id, holder_id, holder_name }: Tool,
+    { user, replacedActionId }: SubmitContext,
+  ): Promise<string> {
+    const { queue, createUuid } = this.options;
+    const replacedAction = replacedActionId ? queue.findAction(replacedActionId) : undefined;
+    const action: PendingAction = {
+      ...details,
+      ...NOT_ATTEMPTED,
+      client_id: replacedAction?.is_failed ? replacedAction.client_id : createUuid(),
+      sequence: queue.allocateSequence(),
+      occurred_at: new Date().toISOString(),
+      user: { id: user.id, display_name: user.display_name, role: user.role },
+      tool: { id: toolId, name, asset_tag, category, checkout_id, holder_id, holder_name },
+      photos: [
+        ...(await queue.photos.savePhotos(returnPhotoUris, 'return')),
+        ...(await queue.photos.savePhotos(ticketPhotoUris, 'ticket')),
+      ],
+    };
+    await queue.saveAction(action);
+    return action.client_id;
+  }
+
+  /** Waits briefly when online, so that a refusal can show in the form that caused it. */
+  private async waitForReplay(): Promise<void> {
+    const { isOnline } = this.options.store.getState();
+    const replay = this.options.replayer.replayActions();
+    if (!isOnline) return;
+    await new Promise<void>((resolve) => {
+      const timer = setTimeout(resolve, REPLY_TIMEOUT_MS);
+      void replay.then(() => {
+        clearTimeout(timer);
+        resolve();
+      });
+    });
+  }
+
+  private async settleRefusal(action: PendingAction): Promise<SubmitOutcome> {
+    const { queue } = this.options;
+    const hasEvidence = action.photos.length > 0 || getTicketFields(action) !== undefined;
+    if (!hasEvidence) {
+      await queue.removeAction(action).catch((error: unknown) => {
+        console.warn(`Could not delete the refused action ${action.client_id}`, error);
+      });
+    }
+    const keptActionId = queue.findAction(action.client_id)?.client_id ?? null;
+    return { status: 'refused', message: action.last_error ?? '', keptActionId };
+  }
+}
