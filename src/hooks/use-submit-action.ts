@@ -1,0 +1,33 @@
+import { useRef, useState } from 'react';
+
+import type { ActionInput, SubmitOutcome } from '@/sync/submitter';
+
+import { useSession } from './use-session';
+import { useSyncEngine } from './use-sync-engine';
+
+/** Submits field work from one form, online or not. Its functions never reject. */
+export function useSubmitAction() {
+  const { submitter } = useSyncEngine();
+  const { user } = useSession();
+  const [submittingCount, setSubmittingCount] = useState(0);
+  const keptActionIds = useRef(new Map<string, string>());
+
+  async function submitAction(input: ActionInput): Promise<SubmitOutcome> {
+    setSubmittingCount((count) => count + 1);
+    const draftKey = `${input.kind}/${input.toolId}`;
+    const replacedActionId = keptActionIds.current.get(draftKey);
+    const outcome = await submitter.submitAction(input, { user, replacedActionId });
+    if (outcome.status === 'refused' && outcome.keptActionId !== null) {
+      keptActionIds.current.set(draftKey, outcome.keptActionId);
+    }
+    setSubmittingCount((count) => count - 1);
+    return outcome;
+  }
+
+  /** Returns one outcome for each of `inputs`, in order, within the time that one would take. */
+  function submitActions(inputs: readonly ActionInput[]): Promise<SubmitOutcome[]> {
+    return Promise.all(inputs.map(submitAction));
+  }
+
+  return { submitAction, submitActions, isSubmitting: submittingCount > 0 };
+}
