@@ -1,0 +1,77 @@
+"""Runs the server for development and for the browser tests."""
+
+import logging
+import os
+import signal
+from argparse import ArgumentParser
+from contextlib import suppress
+from pathlib import Path
+from tempfile import TemporaryDirectory
+
+from alembic import command
+from flask import Flask
+from sqlalchemy import select
+from werkzeug.serving import make_server
+
+from dev.server.app import create_dev_app
+from dev.server.databases import create_database_if_missing, create_temporary_database
+from dev.server.demo.seed import seed_demo_company
+from dev.server.mailbox import Mailbox, run_mailbox
+from pegboard.extensions import get_session
+from pegboard.migrations import create_alembic_config, upgrade_database
+from pegboard.models import Organisation
+
+DATABASE_URL = os.environ.get("DATABASE_URL") or "postgresql:///pegboard_dev"
+SERVER_PORT = int(os.environ.get("EXPO_PUBLIC_DEV_SERVER_PORT", "8000"))
+MEDIA_DIRECTORY = Path(__file__).parents[2] / "build/dev-media"
+
+
+def seed_empty_database(app: Flask, database_url: str, mailbox: Mailbox) -> None:
+    with app.app_context():
+        if get_session().scalar(select(Organisation.id).limit(1)):
+            return
+    print("Creating the demo company...", flush=True)
+    try:
+        seed_demo_company(app, mailbox)
+    except BaseException:
+        # The next start would take half a company for a whole one.
+        command.downgrade(create_alembic_config(database_url), "base")
+        raise
+    mailbox.mails.clear()
+
+
+def run_server(
+    database_url: str, media_directory: Path, address: tuple[str, int], *, has_demo: bool
+) -> None:
+    upgrade_database(database_url)
+    with run_mailbox() as mailbox:
+        app = create_dev_app(database_url, media_directory, mailbox)
+        server = make_server(*address, app, threaded=True)
+        if has_demo:
+            seed_empty_database(app, database_url, mailbox)
+        mailbox.is_printing = True
+        print(f"The Pegboard server is listening on port {server.port}.", flush=True)
+        server.serve_forever()
+
+
+def main() -> None:
+    parser = ArgumentParser(description=__doc__)
+    parser.add_argument("--demo", action="store_true", help="seed the database if it is empty")
+    parser.add_argument(
+        "--temporary", action="store_true", help="use a free loopback port and a throwaway database"
+    )
+    arguments = parser.parse_args()
+    logging.getLogger("werkzeug").setLevel(logging.WARNING)
+    signal.signal(signal.SIGTERM, signal.default_int_handler)
+
+    if arguments.temporary:
+        with create_temporary_database(DATABASE_URL) as url, TemporaryDirectory() as directory:
+            run_server(url, Path(directory), ("127.0.0.1", 0), has_demo=arguments.demo)
+    else:
+        create_database_if_missing(DATABASE_URL)
+        address = ("0.0.0.0", SERVER_PORT)  # noqa: S104 (a phone connects over the LAN)
+        run_server(DATABASE_URL, MEDIA_DIRECTORY, address, has_demo=arguments.demo)
+
+
+with suppress(KeyboardInterrupt):
+    main()

@@ -1,0 +1,41 @@
+"""Creates and drops databases on the PostgreSQL server that DATABASE_URL names."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from uuid import uuid4
+
+import psycopg
+from psycopg.sql import SQL, Identifier
+from sqlalchemy import make_url
+
+
+def connect_to_server(database_url: str) -> psycopg.Connection:
+    try:
+        return psycopg.connect(database_url, dbname="postgres", autocommit=True, connect_timeout=5)
+    except psycopg.Error as error:
+        reason = str(error).splitlines()[0]
+        raise SystemExit(
+            f"Cannot reach PostgreSQL. Start it or set DATABASE_URL. ({reason})"
+        ) from None
+
+
+def create_database_if_missing(database_url: str) -> None:
+    with connect_to_server(database_url) as connection:
+        name = make_url(database_url).database or connection.info.user
+        if not connection.execute(
+            "SELECT 1 FROM pg_database WHERE datname = %s", [name]
+        ).fetchone():
+            connection.execute(SQL("CREATE DATABASE {}").format(Identifier(name)))
+
+
+@contextmanager
+def create_temporary_database(database_url: str) -> Iterator[str]:
+    """Yield the URL of a new, uniquely named database on the same server."""
+    name = f"pegboard_e2e_{uuid4().hex}"
+    temporary_url = make_url(database_url).set(database=name).render_as_string(hide_password=False)
+    create_database_if_missing(temporary_url)
+    try:
+        yield temporary_url
+    finally:
+        with connect_to_server(database_url) as connection:
+            connection.execute(SQL("DROP DATABASE {} WITH (FORCE)").format(Identifier(name)))
