@@ -52,3 +52,8 @@ export function formatAge(instant: Instant, now: Instant): string {
 export function isSameDay(first: Instant, second: Instant): boolean {
   return dayjs(first).isSame(second, 'day');
 }
+
+/** The phone's IANA time zone, such as "America/Chicago". */
+export function getDeviceTimeZone(): string {
+  return Intl.DateTimeFormat().resolvedOptions().timeZone;
+}

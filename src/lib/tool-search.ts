@@ -12,6 +12,8 @@ export interface ToolFilter {
   holderId?: string;
   /** The user to whom the tool is offered in a handover. */
   recipientId?: string;
+  /** Not retired. */
+  isActive?: boolean;
   isOverdue?: boolean;
   isMissing?: boolean;
   isUnlabelled?: boolean;
@@ -22,6 +24,7 @@ function matchesState(tool: Tool, filter: ToolFilter, now: number): boolean {
   if (statuses && !(statuses.includes(tool.status) && isCountedUnderStatus(tool))) return false;
   if (holderId !== undefined && tool.holder_id !== holderId) return false;
   if (recipientId !== undefined && tool.offer_recipient_id !== recipientId) return false;
+  if (filter.isActive && tool.status === 'retired') return false;
   if (filter.isOverdue && !isToolOverdue(tool, now)) return false;
   if (filter.isMissing && !isToolMissing(tool)) return false;
   return !filter.isUnlabelled || isToolUnlabelled(tool);

@@ -1,4 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,25 +9,35 @@ import { useRefreshControl } from '@/components/ui/use-refresh-control';
 import { CONTENT_COLUMN, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
-export interface ListProps<Item> extends FlashListProps<Item> {
+interface ListProps<Item> extends FlashListProps<Item> {
   data: readonly Item[];
   renderItem: NonNullable<FlashListProps<Item>['renderItem']>;
   onRefresh?: () => Promise<unknown>;
   isLoadingMore?: boolean;
+  /** The list scrolls to the top when this changes, as it should for a new search or filter. */
+  scrollResetKey?: string;
 }
 
 /** A virtualised list in the screen's content column, keyed by the `id` of its items. */
 export function List<Item extends { id: string }>({
   onRefresh,
   isLoadingMore = false,
+  scrollResetKey,
   ...props
 }: ListProps<Item>) {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
+  const listRef = useRef<FlashListRef<Item>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [scrollResetKey]);
+
   return (
     <View style={styles.column}>
       <FlashList
+        ref={listRef}
         keyExtractor={(item) => item.id}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -1,0 +1,31 @@
+import { Stack, type NativeStackNavigationOptions } from 'expo-router';
+
+import { useSession } from '@/hooks/use-session';
+
+// A link straight to a screen or sheet still has the tabs beneath it.
+export const unstable_settings = { anchor: '(tabs)' };
+
+const PAGE_OPTIONS: NativeStackNavigationOptions = { headerShown: false };
+
+const SHEET_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  presentation: 'transparentModal',
+  animation: 'fade',
+  contentStyle: { backgroundColor: 'transparent' },
+};
+
+export default function MainLayout() {
+  const { isAdmin } = useSession();
+  return (
+    <Stack
+      screenOptions={({ route }) =>
+        route.name.startsWith('(sheets)/') ? SHEET_OPTIONS : PAGE_OPTIONS
+      }
+    >
+      <Stack.Screen name="(tabs)" />
+      <Stack.Protected guard={isAdmin}>
+        <Stack.Screen name="admin" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

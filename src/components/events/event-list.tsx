@@ -1,0 +1,95 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { EventItem, type EventLayout } from '@/components/events/event-item';
+import { LoadFallback } from '@/components/status/load-fallback';
+import { CardSegment } from '@/components/ui/card-segment';
+import { EmptyState } from '@/components/ui/empty-state';
+import { List } from '@/components/ui/list';
+import { Section } from '@/components/ui/section';
+import { SPACING } from '@/constants/theme';
+import type { useEvents } from '@/hooks/use-events';
+import { useNow } from '@/hooks/use-now';
+import { useSyncNow } from '@/hooks/use-sync-status';
+import { formatDay, isSameDay } from '@/lib/dates';
+import type { EventRow } from '@/lib/pending-rows';
+import { capitalizeText } from '@/lib/text';
+
+interface EventListProps {
+  query: ReturnType<typeof useEvents>;
+  layout: EventLayout;
+  emptyTitle?: string;
+  emptyMessage?: string;
+}
+
+/** A timeline that loads more as it scrolls. `children` scroll with it, above the first event. */
+export function EventList({
+  query,
+  layout,
+  emptyTitle = 'No history yet',
+  emptyMessage = 'Check-outs, check-ins and reports will appear here.',
+  children,
+}: PropsWithChildren<EventListProps>) {
+  const { mutateAsync: syncNow } = useSyncNow();
+  const { events } = query;
+
+  function isInSameGroup(event: EventRow, neighbour: EventRow | undefined): boolean {
+    if (!neighbour) return false;
+    return layout === 'tool' || isSameDay(event.occurred_at, neighbour.occurred_at);
+  }
+
+  return (
+    <List
+      data={events}
+      renderItem={({ item, index }) => (
+        <EventSegment
+          event={item}
+          layout={layout}
+          isFirst={!isInSameGroup(item, events[index - 1])}
+          isLast={!isInSameGroup(item, events[index + 1])}
+        />
+      )}
+      ListHeaderComponent={children ? <View style={styles.header}>{children}</View> : null}
+      ListEmptyComponent={
+        query.data ? (
+          <EmptyState icon="time-outline" title={emptyTitle} message={emptyMessage} />
+        ) : (
+          <LoadFallback subject="the history" error={query.error} onRetry={query.refetch} />
+        )
+      }
+      onRefresh={() => Promise.all([syncNow(), query.refetch()])}
+      onEndReached={query.loadMore}
+      isLoadingMore={query.isFetchingNextPage}
+    />
+  );
+}
+
+interface EventSegmentProps {
+  event: EventRow;
+  layout: EventLayout;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+function EventSegment({ event, layout, isFirst, isLast }: EventSegmentProps) {
+  const now = useNow();
+  const title = layout === 'tool' ? 'History' : capitalizeText(formatDay(event.occurred_at, now));
+  return (
+    <View style={[styles.segment, isLast && styles.last]}>
+      {isFirst && <Section title={title} />}
+      <CardSegment isFirst={isFirst} isLast={isLast}>
+        <View style={[styles.event, isFirst && styles.first, isLast && styles.last]}>
+          <EventItem event={event} layout={layout} isLast={isLast} />
+        </View>
+      </CardSegment>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.lg, paddingBottom: SPACING.lg },
+  segment: { gap: SPACING.sm },
+  event: { paddingHorizontal: SPACING.lg },
+  first: { paddingTop: SPACING.lg },
+  last: { paddingBottom: SPACING.lg },
+});

@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+
+import type { OpenTicket } from '@/api/generated';
+import { Chip } from '@/components/ui/chip';
+import { Row } from '@/components/ui/row';
+import { RowGroup } from '@/components/ui/row-group';
+import { Section } from '@/components/ui/section';
+import { IconTile } from '@/components/ui/tile';
+import { PENDING_SYNC, SEVERITIES, TICKET_STATUSES } from '@/constants/appearance';
+import { useNow } from '@/hooks/use-now';
+import { useSession } from '@/hooks/use-session';
+import { useToolDetail } from '@/hooks/use-tools';
+import { formatAge } from '@/lib/dates';
+import type { PendingFields } from '@/lib/pending-rows';
+import { joinDetails } from '@/lib/text';
+
+interface OpenTicketsProps {
+  toolId: string;
+  /** False inside a form, where leaving would hide the draft. */
+  hasLinks: boolean;
+}
+
+/** The tool's open tickets. Renders nothing if it has none. */
+export function OpenTickets({ toolId, hasLinks }: OpenTicketsProps) {
+  const { openTickets } = useToolDetail(toolId);
+  if (openTickets.length === 0) return null;
+  return (
+    <Section title="Open tickets">
+      <RowGroup>
+        {openTickets.map((ticket) => (
+          <OpenTicketRow key={ticket.id} ticket={ticket} hasLink={hasLinks} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+function OpenTicketRow({
+  ticket,
+  hasLink,
+}: {
+  ticket: OpenTicket & PendingFields;
+  hasLink: boolean;
+}) {
+  const now = useNow();
+  const { user, isAdmin } = useSession();
+  const severity = SEVERITIES[ticket.severity];
+  const status = ticket.is_pending ? PENDING_SYNC : TICKET_STATUSES[ticket.status];
+  const canOpen = hasLink && !ticket.is_pending && (isAdmin || ticket.reporter_id === user.id);
+  const openTicket = () => router.push({ pathname: '/tickets/[id]', params: { id: ticket.id } });
+  return (
+    <Row
+      leading={<IconTile icon="construct" tone={severity.tone} />}
+      title={ticket.title}
+      subtitle={joinDetails(severity.label, formatAge(ticket.created_at, now))}
+      trailing={<Chip label={status.label} tone={status.tone} />}
+      onPress={canOpen ? openTicket : undefined}
+    />
+  );
+}

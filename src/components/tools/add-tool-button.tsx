@@ -1,0 +1,14 @@
+import { router } from 'expo-router';
+
+import { IconButton } from '@/components/ui/icon-button';
+
+export function AddToolButton() {
+  return (
+    <IconButton
+      icon="add"
+      label="Add tool"
+      variant="tinted"
+      onPress={() => router.push('/admin/tools/new')}
+    />
+  );
+}

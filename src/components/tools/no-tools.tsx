@@ -1,0 +1,25 @@
+import { router } from 'expo-router';
+
+import { EmptyState } from '@/components/ui/empty-state';
+import { useSession } from '@/hooks/use-session';
+
+export function NoTools() {
+  const { isAdmin } = useSession();
+  if (!isAdmin) {
+    return (
+      <EmptyState
+        icon="hammer-outline"
+        title="No tools yet"
+        message="They'll appear here once your administrator adds them."
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="hammer-outline"
+      title="No tools yet — add one"
+      message="Have them in a spreadsheet? Import it from the Admin tab."
+      action={{ label: 'Add a tool', icon: 'add', onPress: () => router.push('/admin/tools/new') }}
+    />
+  );
+}
