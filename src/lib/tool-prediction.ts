@@ -40,7 +40,7 @@ export function predictRefusal(tool: Tool, action: ToolAction): RefusalCode | nu
       return tool.status === 'available' ? null : 'tool_unavailable';
     case 'check_in': {
       const mayCheckIn = isHolder || (action.payload.force && tool.holder_id !== null);
-      return predictStaleLoan(tool, action) ?? (mayCheckIn ? null : 'not_holder');
+      return mayCheckIn ? predictStaleLoan(tool, action) : 'not_holder';
     }
     case 'report_missing': {
       if (tool.status === 'retired') return 'tool_unavailable';

@@ -57,7 +57,8 @@ async function postAction(api: Api, action: PendingAction): Promise<Tool> {
       return api.checkInTool(toolId, {
         ...base,
         ...fields,
-        checkout_id,
+        // With no loan to name, an id that matches none keeps it from ending a later loan.
+        checkout_id: checkout_id ?? action.client_id,
         photo_keys: getPhotoKeys(action, 'return'),
         ticket: ticket && { ...ticket, ...ticketPhotos },
       });
