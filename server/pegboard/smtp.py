@@ -29,5 +29,7 @@ def init_mail(app: Flask, settings: Settings) -> None:
 
 
 def deliver_mail(recipient: str, subject: str, body: str) -> None:
+    # A mail client would decode `=?...?=` in a user's text as an RFC 2047 encoded word.
+    plain_subject = subject.replace("=?", "= ?")
     with _Connection(current_app.extensions["mail"]) as connection:
-        connection.send(flask_mail.Message(subject, recipients=[recipient], body=body))
+        connection.send(flask_mail.Message(plain_subject, recipients=[recipient], body=body))
