@@ -52,7 +52,17 @@ _SELECT_EVENTS = (
 
 
 def list_events(session: Session, acting_user: ActingUser, query: EventQuery) -> EventPage:
-    """List the events that match `query`; for an employee, only their own."""
+    conditions = build_event_conditions(session, acting_user, query)
+    return _fetch_page(session, acting_user, conditions, query.limit)
+
+
+def build_event_conditions(
+    session: Session, acting_user: ActingUser, query: EventQuery
+) -> list[ColumnElement[bool]]:
+    """Match the events of `query`; for an employee, only their own.
+
+    Events after the first `query.limit + 1` may be left out.
+    """
     user_id = query.user_id
     if user_id and user_id != acting_user.id:
         get_user(session, acting_user, user_id)
@@ -76,7 +86,7 @@ def list_events(session: Session, acting_user: ActingUser, query: EventQuery) ->
         conditions = [_match_page_of_user(user_id, conditions, query.limit)]
     else:
         conditions.append(Event.org_id == acting_user.org_id)
-    return _fetch_page(session, acting_user, conditions, query.limit)
+    return conditions
 
 
 def list_tool_events(

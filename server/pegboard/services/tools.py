@@ -3,6 +3,7 @@
 from uuid import UUID
 
 from sqlalchemy import func, select
+from sqlalchemy.orm import Session
 
 from pegboard.errors import ConflictError, ErrorCode
 from pegboard.models import EventType, Tool, ToolStatus
@@ -26,7 +27,7 @@ _NON_COLUMN_FIELDS = {"client_id", "move_qr_from_tool_id"}
 
 
 def create_tool(write: WriteContext, request: CreateToolRequest) -> ToolSchema:
-    require_tool_capacity(write, added_count=1)
+    require_tool_capacity(write.session, write.user.org_id, added_count=1)
     _require_free_asset_tag(write, request.asset_tag, tool_id=None)
     unlabelled_tool = _release_qr_value(write, request, tool_id=None)
     if request.photo_key:
@@ -74,10 +75,8 @@ def retire_tool(write: WriteContext, tool_id: UUID, request: ToolNoteRequest) ->
     return serialise_tool(write, tool)
 
 
-def require_tool_capacity(write: WriteContext, added_count: int) -> None:
-    tool_count = write.session.scalars(
-        select(func.count()).where(Tool.org_id == write.user.org_id)
-    ).one()
+def require_tool_capacity(session: Session, org_id: UUID, added_count: int) -> None:
+    tool_count = session.scalars(select(func.count()).where(Tool.org_id == org_id)).one()
     if tool_count + added_count > MAX_TOOL_COUNT:
         raise ConflictError(
             ErrorCode.LIMIT_EXCEEDED, f"An organisation can have at most {MAX_TOOL_COUNT:,} tools"
