@@ -5,6 +5,7 @@ import type { NetworkMonitor } from '@/device/network-monitor';
 import type { Services } from '@/device/services';
 
 import { createMemoryReminders } from '../../memory-reminders';
+
 import { DateTimePicker } from './date-time-picker';
 import { appendFile, documents } from './files';
 import { photoStore } from './photo-store';

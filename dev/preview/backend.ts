@@ -1,0 +1,20 @@
+import type { User } from '@/api/generated';
+import type { ApiConnection } from '@/device/api-connection';
+
+export interface Mail {
+  recipient: string;
+  subject: string;
+  body: string;
+  code: string | null;
+}
+
+export type TestLogin = Pick<User, 'display_name' | 'email' | 'role'>;
+
+/** What the preview runs on: the dev server or the in-memory fake API. */
+export interface Backend {
+  connection: ApiConnection;
+  listLogins(): Promise<TestLogin[]>;
+  /** Newest first. */
+  listMails(recipient?: string): Promise<Mail[]>;
+  switches?: { isOffline: boolean; isSlow: boolean; hasConflict: boolean };
+}
