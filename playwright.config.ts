@@ -12,7 +12,22 @@ function findChromium(): string {
   return executablePath;
 }
 
+const TIME_ZONE = 'America/Chicago';
+
+export const SERVER = {
+  command: 'server/.venv/bin/python -m dev.server --temporary',
+  cwd: __dirname,
+  env: { TZ: TIME_ZONE },
+  wait: { stdout: /listening on port (?<e2e_server_port>\d+)/ },
+  timeout: 300_000,
+  // Lets the server drop its database.
+  gracefulShutdown: { signal: 'SIGTERM', timeout: 30_000 },
+} as const;
+
 export default defineConfig({
+  testDir: 'e2e',
+  testMatch: '*.spec.ts',
+  testIgnore: '**/e2e/screenshots/**',
   outputDir: 'build/test-results',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
@@ -23,18 +38,12 @@ export default defineConfig({
   use: {
     launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromium() },
     actionTimeout: 15_000,
+    // The preview is served by interception, and so does not count as a loopback page.
+    permissions: ['local-network-access'],
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
-    timezoneId: 'America/Chicago',
+    timezoneId: TIME_ZONE,
     screenshot: 'only-on-failure',
   },
-  projects: [
-    { name: 'e2e', testDir: 'e2e', testIgnore: '**/e2e/screenshots/**' },
-    {
-      name: 'screenshots',
-      testDir: 'e2e/screenshots',
-      timeout: 300_000,
-      use: { deviceScaleFactor: 2 },
-    },
-  ],
+  webServer: SERVER,
 });

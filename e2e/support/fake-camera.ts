@@ -2,7 +2,6 @@ export type CameraPermission = 'granted' | 'prompt' | 'denied';
 
 export interface CameraScene {
   permission: CameraPermission;
-  backdropUrl: string;
   labelUrl: string | null;
 }
 
@@ -29,8 +28,8 @@ export function installFakeCamera(): void {
   }
 
   async function drawFrame(canvas: HTMLCanvasElement): Promise<void> {
-    const { backdropUrl, labelUrl } = await window.getCameraScene();
-    const backdrop = await loadImage(backdropUrl);
+    const { labelUrl } = await window.getCameraScene();
+    const backdrop = await loadImage(labelUrl ? '/workbench.jpg' : '/sample-photo.jpg');
     const label = labelUrl && (await loadImage(labelUrl));
     const context = canvas.getContext('2d')!;
     context.drawImage(backdrop, 0, 0, canvas.width, canvas.height);

@@ -1,0 +1,86 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../build/screenshots');
+
+const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
+const LARGE_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
+
+// The scenario continues in the last variant.
+const VARIANTS = [
+  { ...SMALL_PHONE, colorScheme: 'dark' },
+  { ...SMALL_PHONE, colorScheme: 'light' },
+  { ...LARGE_PHONE, colorScheme: 'dark' },
+  { ...LARGE_PHONE, colorScheme: 'light' },
+] as const;
+
+// The other rules concern HTML structure, which the phone app does not have.
+const AXE_RULES = [
+  'aria-command-name',
+  'aria-input-field-name',
+  'aria-progressbar-name',
+  'aria-toggle-field-name',
+  'button-name',
+  'color-contrast',
+  'label',
+  'link-name',
+  'role-img-alt',
+];
+
+/** Returns the first screenshot that equals the one before it. */
+async function takeStableScreenshot(page: Page): Promise<Buffer> {
+  let image: Buffer = Buffer.alloc(0);
+  await expect(async () => {
+    const previousImage = image;
+    image = await page.screenshot({ animations: 'disabled' });
+    expect(image.equals(previousImage), 'the screen has stopped changing').toBe(true);
+  }).toPass({ intervals: [150], timeout: 30_000 });
+  return image;
+}
+
+async function listAxeViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    .withRules(AXE_RULES)
+    .setLegacyMode()
+    .analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map((node) => `${id}: ${node.any[0]?.message} ${node.html}`),
+  );
+}
+
+async function writeOverview(page: Page, name: string, images: Buffer[]): Promise<void> {
+  const overview = await page.context().newPage();
+  const tags = images.map(
+    (image) => `<img src="data:image/png;base64,${image.toString('base64')}">`,
+  );
+  await overview.setContent(`
+    <main style="display: inline-flex; align-items: start; gap: 32px; padding: 32px;
+      background: #8593A8; zoom: 0.5">${tags.join('')}</main>`);
+  await overview
+    .locator('main')
+    .screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`), scale: 'css' });
+  await overview.close();
+}
+
+/** Writes `<name>/<theme>-<width>.png` for each variant, and all four side by side in `<name>.png`. */
+export async function captureVariants(page: Page, name: string): Promise<void> {
+  const directory = path.join(OUTPUT_DIRECTORY, name);
+  await mkdir(directory, { recursive: true });
+  const devTools = await page.context().newCDPSession(page);
+  const images: Buffer[] = [];
+  for (const { viewport, insets, colorScheme } of VARIANTS) {
+    await page.setViewportSize(viewport);
+    await page.emulateMedia({ colorScheme });
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+
+    const variantName = `${colorScheme}-${viewport.width}`;
+    const image = await takeStableScreenshot(page);
+    await writeFile(path.join(directory, `${variantName}.png`), image);
+    images.unshift(image);
+    expect.soft(await listAxeViolations(page), `axe on ${name}, ${variantName}`).toEqual([]);
+  }
+  await writeOverview(page, name, images);
+}
