@@ -1,5 +1,6 @@
 import { Stack, type NativeStackNavigationOptions } from 'expo-router';
 
+import { useColleagueSync } from '@/hooks/use-colleagues';
 import { useSession } from '@/hooks/use-session';
 
 // A link straight to a screen or sheet still has the tabs beneath it.
@@ -16,6 +17,7 @@ const SHEET_OPTIONS: NativeStackNavigationOptions = {
 
 export default function MainLayout() {
   const { isAdmin } = useSession();
+  useColleagueSync();
   return (
     <Stack
       screenOptions={({ route }) =>
