@@ -89,6 +89,9 @@ export const FIXED_COLORS = {
   black: '#000000',
   /** Background of a control that lies over the camera preview or a photo. */
   scrim: 'rgba(0, 0, 0, 0.65)',
+  scrimBorder: 'rgba(255, 255, 255, 0.35)',
+  /** Shows in place of the camera preview while the camera is off. */
+  viewfinder: '#252B36',
 } as const;
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 } as const;

@@ -1,0 +1,26 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui/text';
+import { FIXED_COLORS, RADIUS, SPACING } from '@/constants/theme';
+
+/** An instruction that stays legible over any camera image. */
+export function CameraCaption({ text }: { text: string }) {
+  return (
+    <View style={styles.caption}>
+      <Text variant="bodyStrong" color="white" align="center" numberOfLines={3}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: {
+    alignSelf: 'center',
+    marginHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 6,
+    borderRadius: RADIUS.control,
+    backgroundColor: FIXED_COLORS.scrim,
+  },
+});

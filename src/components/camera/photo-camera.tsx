@@ -1,0 +1,118 @@
+import { useMutation } from '@tanstack/react-query';
+import { useRef, useState, type PropsWithChildren } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CameraCaption } from '@/components/camera/camera-caption';
+import { CameraNotice } from '@/components/camera/camera-notice';
+import { Viewfinder } from '@/components/camera/viewfinder';
+import { ErrorBanner } from '@/components/ui/banner';
+import { IconButton } from '@/components/ui/icon-button';
+import { SpringPressable } from '@/components/ui/spring-pressable';
+import { CONTENT_COLUMN, FIXED_COLORS, RADIUS, SHADOW, SPACING } from '@/constants/theme';
+import type { CameraHandle } from '@/device/camera-preview';
+import { triggerScanHaptic } from '@/device/haptics';
+import { useCamera } from '@/hooks/use-camera';
+
+const SHUTTER_SIZE = 80;
+
+interface PhotoCameraProps {
+  /** The instruction above the shutter. */
+  hint: string;
+  /** Receives the URI of a compressed JPEG in the cache directory. */
+  onCapture: (uri: string) => void;
+  onClose: () => void;
+  /** Disables the shutter while the caller saves the last photo. */
+  isBusy?: boolean;
+}
+
+/** A photo camera that fills the screen. `children` go at the bottom, and pad for the home bar. */
+export function PhotoCamera({
+  hint,
+  onCapture,
+  onClose,
+  isBusy = false,
+  children,
+}: PropsWithChildren<PhotoCameraProps>) {
+  const camera = useCamera();
+  const insets = useSafeAreaInsets();
+  const previewRef = useRef<CameraHandle>(null);
+  const [isReady, setIsReady] = useState(false);
+  const capture = useMutation({ mutationFn: (preview: CameraHandle) => preview.takePhoto() });
+
+  function takePhoto() {
+    if (!previewRef.current) return;
+    triggerScanHaptic();
+    capture.mutate(previewRef.current, { onSuccess: (uri) => onCapture(uri) });
+  }
+
+  return (
+    <Viewfinder
+      ref={previewRef}
+      camera={camera}
+      header={<IconButton icon="close" label="Close camera" variant="scrim" onPress={onClose} />}
+      onReady={() => setIsReady(true)}
+    >
+      {camera.problem ? (
+        <CameraNotice problem={camera.problem} onStart={camera.startCamera} />
+      ) : (
+        <View style={[styles.controls, !children && { marginBottom: insets.bottom }]}>
+          <ErrorBanner message={capture.error && "Couldn't take the photo. Try again."} />
+          <CameraCaption text={hint} />
+          <Shutter isReady={isReady} isBusy={isBusy || capture.isPending} onPress={takePhoto} />
+        </View>
+      )}
+      {children}
+    </Viewfinder>
+  );
+}
+
+interface ShutterProps {
+  isReady: boolean;
+  isBusy: boolean;
+  onPress: () => void;
+}
+
+function Shutter({ isReady, isBusy, onPress }: ShutterProps) {
+  return (
+    <SpringPressable
+      aria-label="Take photo"
+      aria-busy={isBusy}
+      disabled={!isReady || isBusy}
+      onPress={onPress}
+      style={[styles.shutterRing, !isReady && styles.disabled]}
+    >
+      <View style={styles.shutter}>
+        {isBusy && <ActivityIndicator aria-hidden color={FIXED_COLORS.brand} />}
+      </View>
+    </SpringPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    ...CONTENT_COLUMN,
+    flex: 1,
+    justifyContent: 'flex-end',
+    gap: SPACING.lg,
+    padding: SPACING.lg,
+  },
+  shutterRing: {
+    alignSelf: 'center',
+    width: SHUTTER_SIZE,
+    height: SHUTTER_SIZE,
+    padding: SPACING.xs,
+    borderRadius: RADIUS.round,
+    borderWidth: SPACING.xs,
+    borderColor: FIXED_COLORS.white,
+    backgroundColor: FIXED_COLORS.scrim,
+    boxShadow: SHADOW.floating,
+  },
+  shutter: {
+    flex: 1,
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+    backgroundColor: FIXED_COLORS.white,
+  },
+  disabled: { opacity: 0.45 },
+});
