@@ -31,6 +31,7 @@ class ErrorCode(StrEnum):
     RECIPIENT_INACTIVE = auto()
     STALE_ACTION = auto()
     TOOL_UNAVAILABLE = auto()
+    TOOL_UNLABELLED = auto()
     USER_HOLDS_TOOLS = auto()
     PAYLOAD_TOO_LARGE = auto()
     UNSUPPORTED_MEDIA_TYPE = auto()

@@ -81,6 +81,13 @@ MATRIX = {
     "POST /invites/$invite/revoke": (OWN_ADMINS, {}),
     "POST /media": (MEMBERS, build_jpeg()),
     "GET /media/$photo": (OWN_MEMBERS, None),
+    "POST /imports/tools": (ADMINS, b"Name\nSaw"),
+    "GET /exports/counts": (ADMINS, None),
+    "GET /exports/tools": (ADMINS, None),
+    "GET /exports/events": (ADMINS, None),
+    "GET /exports/tickets": (ADMINS, None),
+    "POST /labels/bind": (OWN_ADMINS, {"tool_ids": ["$tool"]}),
+    "POST /labels/pdf": (OWN_ADMINS, {"tool_ids": ["$labelled_tool"], "sheet": "avery_5160"}),
 }
 
 
@@ -101,6 +108,7 @@ def id_factories(admin, employee, colleague, held_tool):
         "tool": lambda: offered_tool["id"],
         "offer": lambda: offered_tool["offer_id"],
         "missing_tool": lambda: report_missing(admin, create_tool(admin)).json["id"],
+        "labelled_tool": lambda: create_tool(admin, qr_value="Q1")["id"],
         "repaired_tool": create_repaired_tool,
         "ticket": lambda: create_ticket(employee, held_tool)["id"],
         "photo": lambda: create_photo(employee),

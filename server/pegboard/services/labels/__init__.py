@@ -1,0 +1,1 @@
+"""QR values for tools, and printable labels."""
