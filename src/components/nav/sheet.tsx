@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -17,12 +17,14 @@ interface SheetProps extends SheetHeaderProps {
   footer?: ReactNode;
   /** Takes the full height, and leaves scrolling and padding to the content, for a `List`. */
   isFullHeight?: boolean;
+  scrollRef?: Ref<ScrollView>;
 }
 
 /** A bottom sheet that fills a transparent modal route. */
 export function Sheet({
   footer,
   isFullHeight = false,
+  scrollRef,
   children,
   ...headerProps
 }: PropsWithChildren<SheetProps>) {
@@ -56,6 +58,7 @@ export function Sheet({
           children
         ) : (
           <ScrollView
+            ref={scrollRef}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}

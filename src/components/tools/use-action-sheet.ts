@@ -1,0 +1,65 @@
+import { useNavigation } from 'expo-router';
+import { useRef, useState } from 'react';
+
+import type { Tool } from '@/api/generated';
+import { useDiscardGuard } from '@/components/forms/use-discard-guard';
+import { goBack } from '@/components/nav/go-back';
+import { showToast } from '@/components/ui/toast';
+import { triggerErrorHaptic } from '@/device/haptics';
+import { useSubmitAction } from '@/hooks/use-submit-action';
+import { isAccepted, type ActionInput } from '@/sync/submitter';
+
+interface SuccessText {
+  title: string;
+  message?: string;
+}
+
+/** Reports stored field work, and says so if the server does not have it yet. */
+export function showOutcomeToast(status: 'synced' | 'pending', text: SuccessText): void {
+  showToast(
+    status === 'synced'
+      ? { kind: 'success', ...text }
+      : { kind: 'pending', title: text.title, message: 'Pending sync · saved on this phone' },
+  );
+}
+
+/** Runs a sheet that submits one queued action: the result, the discard guard and closing. */
+export function useActionSheet(cachedTool: Tool, hasDraft: boolean) {
+  const navigation = useNavigation();
+  const { submitAction } = useSubmitAction();
+  const [submittedTool, setSubmittedTool] = useState<Tool | null>(null);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  // Taps can arrive before the render that disables the button, and each would close a route.
+  const isSubmittingRef = useRef(false);
+  const { releaseGuard } = useDiscardGuard(hasDraft && submittedTool === null);
+
+  async function submitAndClose(input: ActionInput, describeSuccess: (tool: Tool) => SuccessText) {
+    if (isSubmittingRef.current) return;
+    isSubmittingRef.current = true;
+    setSubmittedTool(cachedTool);
+    setErrorMessage(null);
+
+    const outcome = await submitAction(input);
+    const isOpen = navigation.isFocused();
+    if (isAccepted(outcome)) {
+      releaseGuard();
+      if (isOpen) goBack();
+      showOutcomeToast(outcome.status, describeSuccess(outcome.tool));
+      return;
+    }
+
+    isSubmittingRef.current = false;
+    setSubmittedTool(null);
+    setErrorMessage(outcome.message);
+    if (isOpen) triggerErrorHaptic();
+    else showToast({ kind: 'error', title: cachedTool.name, message: outcome.message });
+  }
+
+  return {
+    /** Follows the cache, except during a submission, which the cache already shows as done. */
+    tool: submittedTool ?? cachedTool,
+    isSubmitting: submittedTool !== null,
+    errorMessage,
+    submitAndClose,
+  };
+}
