@@ -1,3 +1,4 @@
+import logging
 import smtplib
 import ssl
 
@@ -7,7 +8,10 @@ from flask import Flask, current_app
 from pegboard.extensions import get_settings
 from pegboard.settings import Settings
 
+logger = logging.getLogger(__name__)
+
 _TIMEOUT_SECONDS = 15
+_FIRST_PERMANENT_FAILURE_CODE = 500
 
 
 class _Connection(flask_mail.Connection):
@@ -29,7 +33,14 @@ def init_mail(app: Flask, settings: Settings) -> None:
 
 
 def deliver_mail(recipient: str, subject: str, body: str) -> None:
+    """Send one mail. Raises OSError, except when the recipient is permanently refused."""
     # A mail client would decode `=?...?=` in a user's text as an RFC 2047 encoded word.
     plain_subject = subject.replace("=?", "= ?")
-    with _Connection(current_app.extensions["mail"]) as connection:
-        connection.send(flask_mail.Message(plain_subject, recipients=[recipient], body=body))
+    try:
+        with _Connection(current_app.extensions["mail"]) as connection:
+            connection.send(flask_mail.Message(plain_subject, recipients=[recipient], body=body))
+    except smtplib.SMTPRecipientsRefused as error:
+        ((reply_code, _reply_text),) = error.recipients.values()
+        if reply_code < _FIRST_PERMANENT_FAILURE_CODE:
+            raise
+        logger.warning("MAIL_SERVER refused the recipient %s with %d", recipient, reply_code)

@@ -86,8 +86,22 @@ def test_encoded_word_in_a_subject_is_not_decoded(admin, employee, mailbox):
     assert "x=0D=0ABcc" in mailbox.messages[0]["Subject"]
 
 
-def test_mail_is_retried_after_smtp_failures(admin, mailbox):
-    mailbox.failure_count = 2
+def test_international_domain_is_addressed_exactly(admin, mailbox):
+    create_invite(admin, "jo@straße.example")
+
+    assert mailbox.recipients == ["jo@xn--strae-oqa.example"]
+
+
+def test_permanently_refused_recipient_is_not_retried(admin, mailbox):
+    mailbox.refusals = ["550 No such user"]
+
+    create_invite(admin)
+
+    assert mailbox.messages == []
+
+
+def test_mail_is_retried_after_temporary_refusals(admin, mailbox):
+    mailbox.refusals = ["451 Try again later"] * 2
 
     invite = create_invite(admin)
 

@@ -83,6 +83,14 @@ def test_anything_but_a_complete_jpeg_is_rejected(employee, content):
     assert list(employee.upload("/media", content).json["fields"]) == ["file"]
 
 
+def test_corrupt_exif_data_is_rejected(employee):
+    exif = build_exif({ExifTags.Base.Orientation: 6, ExifTags.Base.XResolution: 72.0})
+    # Renumbers the XResolution entry as Artist, a text tag, which then holds a fraction.
+    content = build_jpeg(exif=exif).replace(b"\x01\x1a\x00\x05", b"\x01\x3b\x00\x05")
+
+    assert get_error(employee.upload("/media", content)) == (400, "validation_failed")
+
+
 @pytest.mark.parametrize("side_length", [7100, 65_000])
 def test_photo_over_50_megapixels_is_rejected(employee, side_length):
     response = employee.upload("/media", build_jpeg_header(side_length))

@@ -33,7 +33,8 @@ def normalise_email(text: str) -> str:
         )
     except EmailNotValidError as error:
         raise ValueError("Enter a valid email address") from error
-    return address.normalized.lower()
+    # Flask-Mail's own encoding would deliver mail for straße.de to strasse.de.
+    return f"{address.local_part}@{address.ascii_domain}".lower()
 
 
 def _convert_to_utc(instant: datetime) -> datetime:

@@ -4,7 +4,6 @@ import logging
 import math
 import os
 import secrets
-import struct
 from io import BytesIO
 from pathlib import Path
 
@@ -26,8 +25,6 @@ _MAX_MEGAPIXELS = 50
 _JPEG_QUALITY = 80
 # In descending order, since each size is scaled from the one before.
 _LONG_SIDES: dict[PhotoSize, int] = {"full": 1600, "thumbnail": 320}
-# Pillow reports corrupt pixel data as OSError, and corrupt EXIF data as any of the others.
-_DECODING_ERRORS = (OSError, SyntaxError, TypeError, ValueError, struct.error)
 
 
 def store_photo(media_directory: Path, content: bytes) -> str:
@@ -65,19 +62,23 @@ def _get_photo_path(media_directory: Path, key: str, size: PhotoSize) -> Path:
 
 
 def _decode_jpeg(content: bytes) -> Image.Image:
-    size_error = PayloadTooLargeError(f"A photo can be at most {_MAX_MEGAPIXELS} megapixels")
     try:
-        image = Image.open(BytesIO(content), formats=["JPEG"])
-        if image.width * image.height > _MAX_MEGAPIXELS * 1_000_000:
-            raise size_error
-        # Scaling comes first, so that the decoder skips most pixels of a large photo.
-        scale = min(1, _LONG_SIDES["full"] / max(image.size))
-        image.draft("RGB", (math.ceil(image.width * scale), math.ceil(image.height * scale)))
-        upright_image = ImageOps.exif_transpose(image).convert("RGB")
+        return _load_upright_pixels(Image.open(BytesIO(content), formats=["JPEG"]))
     except Image.DecompressionBombError as error:
-        raise size_error from error
-    except _DECODING_ERRORS as error:
+        message = f"A photo can be at most {_MAX_MEGAPIXELS} megapixels"
+        raise PayloadTooLargeError(message) from error
+    except Exception as error:
+        # Pillow reports corrupt headers and EXIF data with almost any exception type.
         raise InvalidFieldsError({"file": "The photo is not a complete JPEG image"}) from error
+
+
+def _load_upright_pixels(image: Image.Image) -> Image.Image:
+    if image.width * image.height > _MAX_MEGAPIXELS * 1_000_000:
+        raise Image.DecompressionBombError
+    # `draft` lets the decoder skip most pixels of a large photo.
+    scale = min(1, _LONG_SIDES["full"] / max(image.size))
+    image.draft("RGB", (math.ceil(image.width * scale), math.ceil(image.height * scale)))
+    upright_image = ImageOps.exif_transpose(image).convert("RGB")
     upright_image.info.clear()
     return upright_image
 

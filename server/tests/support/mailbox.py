@@ -8,7 +8,7 @@ from aiosmtpd.controller import Controller
 
 
 class Mailbox:
-    """An aiosmtpd handler that keeps each message, after refusing `failure_count` of them."""
+    """An aiosmtpd handler that keeps each message, after using up the replies in `refusals`."""
 
     def __init__(self, port):
         self.port = port
@@ -16,7 +16,7 @@ class Mailbox:
 
     def clear(self):
         self.messages = []
-        self.failure_count = 0
+        self.refusals = []
 
     @property
     def recipients(self):
@@ -30,10 +30,13 @@ class Mailbox:
     def get_code(self, recipient):
         return re.search(r"\d{6}", self.get_body(recipient)).group()
 
+    async def handle_RCPT(self, _server, _session, envelope, address, _options):  # noqa: N802 - aiosmtpd's hook name.
+        if self.refusals:
+            return self.refusals.pop()
+        envelope.rcpt_tos.append(address)
+        return "250 OK"
+
     async def handle_DATA(self, _server, _session, envelope):  # noqa: N802 - aiosmtpd's hook name.
-        if self.failure_count:
-            self.failure_count -= 1
-            return "451 Try again later"
         self.messages.append(message_from_bytes(envelope.content, policy=email.policy.default))
         return "250 OK"
 
