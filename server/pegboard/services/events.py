@@ -38,6 +38,13 @@ def stamp_tool(write: WriteContext, tool: Tool) -> None:
     tool.updated_at = write.now
 
 
+def allocate_event_client_id(write: WriteContext) -> UUID:
+    """Return the write's `client_id` for its first event, and a derived one for each other."""
+    index = write.event_count
+    write.event_count += 1
+    return uuid5(write.client_id, str(index)) if index else write.client_id
+
+
 def record_event(
     write: WriteContext, tool: Tool, event_type: EventType, **fields: Unpack[EventFields]
 ) -> None:
@@ -45,10 +52,8 @@ def record_event(
     stamp_tool(write, tool)
     write.session.flush()
 
-    index = write.event_count
-    write.event_count += 1
     values = {
-        "client_id": uuid5(write.client_id, str(index)) if index else write.client_id,
+        "client_id": allocate_event_client_id(write),
         "org_id": tool.org_id,
         "tool_id": tool.id,
         "type": event_type,
