@@ -1,6 +1,8 @@
 import type { User } from '@/api/generated';
 import type { ApiConnection } from '@/device/api-connection';
 
+import type { FakeApi } from '../fake-api';
+
 export interface Mail {
   recipient: string;
   subject: string;
@@ -16,5 +18,5 @@ export interface Backend {
   listLogins(): Promise<TestLogin[]>;
   /** Newest first. */
   listMails(recipient?: string): Promise<Mail[]>;
-  switches?: { isOffline: boolean; isSlow: boolean; hasConflict: boolean };
+  fakeApi?: FakeApi;
 }

@@ -23,7 +23,14 @@ from pegboard.models import Organisation
 
 DATABASE_URL = os.environ.get("DATABASE_URL") or "postgresql:///pegboard_dev"
 SERVER_PORT = int(os.environ.get("EXPO_PUBLIC_DEV_SERVER_PORT", "8000"))
+METRO_PORT = os.environ.get("RCT_METRO_PORT", "8081")
 MEDIA_DIRECTORY = Path(__file__).parents[2] / "build/dev-media"
+
+OPENING_INSTRUCTIONS = f"""
+Phone:    scan Expo's QR code, or open exp://<this computer's address>:{METRO_PORT} in Expo Go
+Preview:  http://localhost:{METRO_PORT}
+Sign in:  the tab on the right edge of the screen has test logins
+"""
 
 
 def seed_empty_database(app: Flask, database_url: str, mailbox: Mailbox) -> None:
@@ -69,6 +76,7 @@ def main() -> None:
             run_server(url, Path(directory), ("127.0.0.1", 0), has_demo=arguments.demo)
     else:
         create_database_if_missing(DATABASE_URL)
+        print(OPENING_INSTRUCTIONS, flush=True)
         address = ("0.0.0.0", SERVER_PORT)  # noqa: S104 (a phone connects over the LAN)
         run_server(DATABASE_URL, MEDIA_DIRECTORY, address, has_demo=arguments.demo)
 

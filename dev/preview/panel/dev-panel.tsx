@@ -71,7 +71,7 @@ export function DevPanel({ backend, services, onSignIn }: DevPanelProps): ReactE
               action={<IconButton icon="close" label="Close dev panel" onPress={closePanel} />}
             />
             <ScrollView contentContainerStyle={styles.content}>
-              {backend.switches && <FakeApiSwitches switches={backend.switches} />}
+              {backend.fakeApi && <FakeApiSwitches fakeApi={backend.fakeApi} />}
               <SegmentedControl
                 label="Section"
                 options={SECTIONS}

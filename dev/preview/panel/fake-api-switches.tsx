@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { SwitchRow } from '@/components/forms/switch-row';
 import { RowGroup } from '@/components/ui/row-group';
 
-import type { Backend } from '../backend';
+import type { FakeApi } from '../../fake-api';
 
 const SWITCHES = [
   { name: 'isOffline', title: 'Offline', subtitle: 'No request gets a reply' },
@@ -11,11 +11,15 @@ const SWITCHES = [
   { name: 'hasConflict', title: 'Conflict', subtitle: 'A colleague checks the tool out first' },
 ] as const;
 
-export function FakeApiSwitches({ switches }: Required<Pick<Backend, 'switches'>>): ReactElement {
-  const [values, setValues] = useState({ ...switches });
+export function FakeApiSwitches({ fakeApi }: { fakeApi: FakeApi }): ReactElement {
+  const [values, setValues] = useState({ ...fakeApi.switches });
 
-  function setSwitch(name: keyof typeof switches, value: boolean): void {
-    setValues({ ...Object.assign(switches, { [name]: value }) });
+  function setSwitch(name: keyof typeof values, value: boolean): void {
+    const nextValues = { ...values, [name]: value };
+    setValues(nextValues);
+    Object.assign(fakeApi.switches, nextValues);
+    // A real socket reports its reconnection in the same way.
+    fakeApi.announceChange();
   }
 
   return (

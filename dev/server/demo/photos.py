@@ -13,7 +13,7 @@ ICON_PACKAGE_DIRECTORY = (
 )
 WIDTH, HEIGHT = SIZE = (720, 960)
 PLANK_HEIGHT = 210
-GLYPH_SIZE = 500
+GLYPH_SIZE = 400
 WOOD_COLORS = [("#8A5A2B", "#DDB27C"), ("#6F4A2A", "#C2935F"), ("#9B7547", "#E6CB9F")]
 
 
@@ -77,11 +77,12 @@ def draw_drill_mask() -> Image.Image:
     """Draw a cordless drill, which the icon font lacks."""
     mask = Image.new("L", SIZE)
     canvas = ImageDraw.Draw(mask)
-    bit, chuck, motor = (105, 343, 200, 361), (195, 310, 275, 394), (287, 280, 570, 424)
-    trigger, battery = (358, 432, 400, 476), (360, 602, 580, 680)
-    for box, radius in [(bit, 6), (chuck, 22), (motor, 42), (trigger, 10), (battery, 20)]:
+    bit, chuck, motor = (180, 377, 252, 391), (248, 352, 308, 416), (317, 330, 530, 438)
+    trigger, battery = (370, 444, 402, 477), (372, 571, 537, 630)
+    for box, radius in [(bit, 5), (chuck, 16), (motor, 32), (trigger, 8), (battery, 15)]:
         canvas.rounded_rectangle(box, radius, fill=255)
-    canvas.polygon([(405, 415), (500, 415), (535, 590), (440, 590)], fill=255)
-    for top in (315, 345, 375):
-        canvas.rounded_rectangle((465, top, 535, top + 14), 7, fill=0)
+    handle = [(406, 431), (477, 431), (503, 562), (432, 562)]
+    canvas.polygon(handle, fill=255)
+    for vent_top in (356, 379, 402):
+        canvas.rounded_rectangle((451, vent_top, 503, vent_top + 10), 5, fill=0)
     return mask
