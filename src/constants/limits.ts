@@ -19,3 +19,8 @@ export const MIN_LENGTH = { organisationName: 2, ticketTitle: 3 } as const;
 export const SIGN_IN_CODE_LENGTH = 6;
 
 export const MAX_PHOTO_COUNT = 3;
+
+export const MAX_DUE_DAYS = 365;
+
+/** In one batch. */
+export const MAX_INVITE_COUNT = 200;

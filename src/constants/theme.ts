@@ -84,6 +84,8 @@ export const FIXED_COLORS = {
   brand: '#2563EB',
   brandDark: '#1D4ED8',
   brandDarkest: '#1E3A8A',
+  greenOnBrand: '#86EFAC',
+  amberOnBrand: '#FCD34D',
   badge: '#DC2626',
   white: '#FFFFFF',
   black: '#000000',

@@ -1,0 +1,80 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
+
+import { openToolList } from '@/components/admin/open-tool-list';
+import { SpringPressable } from '@/components/ui/spring-pressable';
+import { Text } from '@/components/ui/text';
+import { FIXED_COLORS, RADIUS, SIZE, SPACING } from '@/constants/theme';
+import { useCompactLayout } from '@/hooks/use-compact-layout';
+import { formatCount, formatNumber } from '@/lib/text';
+import type { ToolCounts } from '@/lib/tool-state';
+
+const SEGMENTS = [
+  { status: 'available', label: 'available', color: FIXED_COLORS.greenOnBrand },
+  { status: 'checked_out', label: 'checked out', color: FIXED_COLORS.white },
+  { status: 'needs_repair', label: 'in repair', color: FIXED_COLORS.amberOnBrand },
+] as const;
+
+/** The share of tools in each status. Each entry of the legend opens its list. */
+export function AvailabilityCard({ counts }: { counts: ToolCounts }) {
+  const separator = useCompactLayout() ? '\n' : ' ';
+  return (
+    <LinearGradient
+      colors={[FIXED_COLORS.brand, FIXED_COLORS.brandDarkest]}
+      start={[0, 0]}
+      end={[1, 1]}
+      style={styles.card}
+    >
+      <View accessible style={styles.headline}>
+        <Text variant="display" color="white">
+          {formatNumber(counts.available)}
+        </Text>
+        <Text variant="heading" color="white">
+          of {formatCount(counts.active, 'tool')} available
+        </Text>
+      </View>
+      <View style={styles.bar}>
+        {SEGMENTS.filter(({ status }) => counts[status] > 0).map(({ status, color }) => (
+          <View
+            key={status}
+            style={[styles.segment, { flexGrow: counts[status], backgroundColor: color }]}
+          />
+        ))}
+      </View>
+      <View style={styles.legend}>
+        {SEGMENTS.map(({ status, label, color }) => (
+          <SpringPressable key={status} onPress={() => openToolList(status)} style={styles.entry}>
+            <View style={[styles.segment, { backgroundColor: color }]} />
+            <Text variant="caption" color="white">
+              {[formatNumber(counts[status]), label].join(separator)}
+            </Text>
+          </SpringPressable>
+        ))}
+      </View>
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.lg,
+    paddingBottom: SPACING.xs,
+    borderRadius: RADIUS.card,
+  },
+  headline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.sm,
+  },
+  bar: { flexDirection: 'row', gap: 3, marginTop: SPACING.md },
+  segment: { width: 10, height: 10, borderRadius: RADIUS.round },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  entry: { minHeight: SIZE.touchTarget, flexDirection: 'row', alignItems: 'center', gap: 6 },
+});

@@ -1,0 +1,25 @@
+import type { Invite } from '@/api/generated';
+import { Row } from '@/components/ui/row';
+import { IconTile } from '@/components/ui/tile';
+import { PERSON_STATUSES, ROLES } from '@/components/users/appearance';
+import { useNow } from '@/hooks/use-now';
+import { formatAge } from '@/lib/dates';
+import { joinDetails } from '@/lib/text';
+
+interface InviteRowProps {
+  invite: Invite;
+  onSelect: (invite: Invite) => void;
+}
+
+export function InviteRow({ invite, onSelect }: InviteRowProps) {
+  const now = useNow();
+  return (
+    <Row
+      leading={<IconTile icon="mail" tone={PERSON_STATUSES.invited.tone} isRound />}
+      title={invite.email}
+      subtitle={joinDetails(ROLES[invite.role].label, `invited ${formatAge(invite.sent_at, now)}`)}
+      trailing={null}
+      onPress={() => onSelect(invite)}
+    />
+  );
+}
