@@ -1,0 +1,47 @@
+import { useState } from 'react';
+
+import { ActivityFilters, type ActivitySelection } from '@/components/activity/activity-filters';
+import { EventList } from '@/components/events/event-list';
+import { goBack } from '@/components/nav/go-back';
+import { Header } from '@/components/nav/header';
+import { OfflineNotice } from '@/components/status/offline-notice';
+import { Screen, ScreenToolbar } from '@/components/ui/screen';
+import { useEvents } from '@/hooks/use-events';
+import { useSession } from '@/hooks/use-session';
+import { getRangeBounds } from '@/lib/day-range';
+import type { EventFilter } from '@/lib/pending-rows';
+
+const NO_MATCHES_TEXT = {
+  emptyTitle: 'No matching activity',
+  emptyMessage: 'Try other dates, or clear a filter.',
+};
+
+export default function ActivityScreen() {
+  const { organisation } = useSession();
+  const [selection, setSelection] = useState<ActivitySelection>({});
+  const { tool, user, range } = selection;
+  const filter: EventFilter = {
+    tool: tool?.id,
+    user: user?.id,
+    ...(range && getRangeBounds(range)),
+  };
+  const query = useEvents(filter);
+  const isFiltered = Object.values(filter).some(Boolean);
+
+  return (
+    <Screen>
+      <Header title="Activity" subtitle={organisation.name} onBack={goBack} />
+      <OfflineNotice updatedAt={query.dataUpdatedAt} />
+      <ScreenToolbar>
+        <ActivityFilters selection={selection} onChange={setSelection} />
+      </ScreenToolbar>
+      {/* The key starts the list of each filter at its top. */}
+      <EventList
+        key={JSON.stringify(filter)}
+        query={query}
+        layout="log"
+        {...(isFiltered && NO_MATCHES_TEXT)}
+      />
+    </Screen>
+  );
+}
