@@ -1,13 +1,28 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  type QueryClient,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 
-import type { TicketDetail, TicketStatus, UpdateTicketRequest } from '@/api/generated';
+import { isRefusal } from '@/api/errors';
+import type {
+  Ticket,
+  TicketDetail,
+  TicketPage,
+  TicketStatus,
+  UpdateTicketRequest,
+} from '@/api/generated';
 import { queryKeys } from '@/api/query-keys';
 import { prependPendingRows } from '@/lib/pending-rows';
+import { appendComment } from '@/lib/ticket-state';
 
 import { useApi } from './use-api';
 import { useOnlineWrite, type WriteFields } from './use-online-write';
 import { usePagedQuery } from './use-paged-query';
 import { usePendingTickets } from './use-pending-rows';
+
+export type TicketChanges = WriteFields<UpdateTicketRequest>;
 
 /** All tickets for an admin, and their own for an employee. `tickets` has the pending ones first. */
 export function useTickets(status: TicketStatus | undefined) {
@@ -27,19 +42,57 @@ export function useTicketCounts() {
   return useQuery({ queryKey: queryKeys.ticketCounts, queryFn: () => api.countTickets() });
 }
 
+/** Returns the newest copy, since the list of a ticket's earlier status may still hold it. */
+function findListedTicket(queryClient: QueryClient, ticketId: string): Ticket | undefined {
+  return queryClient
+    .getQueriesData<InfiniteData<TicketPage>>({ queryKey: queryKeys.ticketLists })
+    .flatMap(([, list]) => list?.pages.flatMap((page) => page.items) ?? [])
+    .filter((ticket) => ticket.id === ticketId)
+    .sort((left, right) => Date.parse(right.updated_at) - Date.parse(left.updated_at))[0];
+}
+
+/** `ticket` falls back on a cached list's copy, so a listed ticket opens at once and offline. */
 export function useTicketDetail(ticketId: string) {
   const api = useApi();
-  return useQuery({
+  const queryClient = useQueryClient();
+  const query = useQuery({
     queryKey: queryKeys.ticketDetail(ticketId),
     queryFn: () => api.getTicket(ticketId),
   });
+  const cachedTicket = query.data ?? findListedTicket(queryClient, ticketId);
+  return { ...query, ticket: isRefusal(query.error) ? undefined : cachedTicket };
 }
 
-export function useUpdateTicket(ticketId: string) {
+export function useUpdateTicket(ticket: Ticket) {
   const queryClient = useQueryClient();
-  return useOnlineWrite(async (fields: WriteFields<UpdateTicketRequest>, { api, clientId }) => {
-    const ticket = await api.updateTicket(ticketId, { ...fields, client_id: clientId });
-    queryClient.setQueryData<TicketDetail>(queryKeys.ticketDetail(ticketId), ticket);
-    return ticket;
+  const queryKey = queryKeys.ticketDetail(ticket.id);
+
+  /** A refusal usually means that another admin changed the ticket first. */
+  function refetchAndRethrow(error: unknown): never {
+    if (isRefusal(error)) void queryClient.invalidateQueries({ queryKey });
+    throw error;
+  }
+
+  return useOnlineWrite(
+    async (changes: TicketChanges, { api, clientId }) => {
+      const updatedTicket = await api
+        .updateTicket(ticket.id, { ...changes, client_id: clientId })
+        .catch(refetchAndRethrow);
+      queryClient.setQueryData(queryKey, updatedTicket);
+      return updatedTicket;
+    },
+    // A change that landed with its reply lost must not lend its `client_id` to the next one.
+    () => `${ticket.id}/${ticket.updated_at}`,
+  );
+}
+
+export function useCreateComment(ticketId: string) {
+  const queryClient = useQueryClient();
+  return useOnlineWrite(async (body: string, { api, clientId }) => {
+    const comment = await api.createComment(ticketId, { body, client_id: clientId });
+    queryClient.setQueryData<TicketDetail>(
+      queryKeys.ticketDetail(ticketId),
+      (ticket) => ticket && appendComment(ticket, comment),
+    );
   });
 }

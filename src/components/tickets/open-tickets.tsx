@@ -1,6 +1,5 @@
-import { router } from 'expo-router';
-
 import type { OpenTicket } from '@/api/generated';
+import { openTicket } from '@/components/tickets/open-ticket';
 import { Chip } from '@/components/ui/chip';
 import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
@@ -46,15 +45,14 @@ function OpenTicketRow({
   const { user, isAdmin } = useSession();
   const severity = SEVERITIES[ticket.severity];
   const status = ticket.is_pending ? PENDING_SYNC : TICKET_STATUSES[ticket.status];
-  const canOpen = hasLink && !ticket.is_pending && (isAdmin || ticket.reporter_id === user.id);
-  const openTicket = () => router.push({ pathname: '/tickets/[id]', params: { id: ticket.id } });
+  const canOpen = hasLink && (isAdmin || ticket.reporter_id === user.id);
   return (
     <Row
       leading={<IconTile icon="construct" tone={severity.tone} />}
       title={ticket.title}
       subtitle={joinDetails(severity.label, formatAge(ticket.created_at, now))}
       trailing={<Chip label={status.label} tone={status.tone} />}
-      onPress={canOpen ? openTicket : undefined}
+      onPress={canOpen ? () => openTicket(ticket) : undefined}
     />
   );
 }
