@@ -75,3 +75,12 @@ export const EVENT_MARKERS: Record<EventType, Omit<Appearance, 'label'>> = {
   transfer_declined: { icon: 'close', tone: 'grey' },
   transfer: { icon: 'swap-horizontal', tone: 'blue' },
 };
+
+/** The kinds of action in the offline queue. */
+export const ACTION_KINDS = {
+  check_out: { ...EVENT_MARKERS.check_out, label: 'Check-out' },
+  check_in: { ...EVENT_MARKERS.check_in, label: 'Check-in' },
+  report_problem: { ...EVENT_MARKERS.ticket_opened, label: 'Problem' },
+  report_missing: { ...EVENT_MARKERS.tool_missing, label: 'Missing' },
+  mark_found: { ...EVENT_MARKERS.tool_found, label: 'Found' },
+} satisfies Record<string, Appearance>;

@@ -1,5 +1,6 @@
 import { Stack, type NativeStackNavigationOptions } from 'expo-router';
 
+import { useFailureToasts } from '@/components/queue/use-failure-toasts';
 import { useColleagueSync } from '@/hooks/use-colleagues';
 import { useSession } from '@/hooks/use-session';
 
@@ -18,6 +19,7 @@ const SHEET_OPTIONS: NativeStackNavigationOptions = {
 export default function MainLayout() {
   const { isAdmin } = useSession();
   useColleagueSync();
+  useFailureToasts();
   return (
     <Stack
       screenOptions={({ route }) =>
@@ -27,6 +29,8 @@ export default function MainLayout() {
       <Stack.Screen name="(tabs)" />
       <Stack.Protected guard={isAdmin}>
         <Stack.Screen name="admin" />
+        <Stack.Screen name="(sheets)/resolve-ticket" />
+        <Stack.Screen name="(sheets)/rename-organisation" />
       </Stack.Protected>
     </Stack>
   );

@@ -1,0 +1,26 @@
+import { NameSheet } from '@/components/settings/name-sheet';
+import { MAX_LENGTH } from '@/constants/limits';
+import { useUpdateProfile } from '@/hooks/use-auth';
+import { useSession } from '@/hooks/use-session';
+import { displayNameSchema } from '@/lib/form-fields';
+
+export default function EditNameSheet() {
+  const { user } = useSession();
+  const updateProfile = useUpdateProfile();
+  return (
+    <NameSheet
+      title="Edit your name"
+      subtitle="Your crew sees it on the tools you hold"
+      field={{
+        label: 'Your name',
+        icon: 'person-outline',
+        autoComplete: 'name',
+        maxLength: MAX_LENGTH.displayName,
+      }}
+      schema={displayNameSchema}
+      initialName={user.display_name}
+      saveState={updateProfile}
+      onSave={(name, callbacks) => updateProfile.mutate({ display_name: name }, callbacks)}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import { goBack } from '@/components/nav/go-back';
+import { Header } from '@/components/nav/header';
+import { FailedActionCard } from '@/components/queue/failed-action-card';
+import { TryNowFooter } from '@/components/queue/try-now-footer';
+import { WaitingActionRow } from '@/components/queue/waiting-action-row';
+import { Banner } from '@/components/ui/banner';
+import { EmptyState } from '@/components/ui/empty-state';
+import { RowGroup } from '@/components/ui/row-group';
+import { Screen, ScreenBody } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
+import { useNow } from '@/hooks/use-now';
+import { useQueue } from '@/hooks/use-queue';
+import { useSyncNow, useSyncStatus } from '@/hooks/use-sync-status';
+import { formatDayAndTime } from '@/lib/dates';
+
+export default function QueueScreen() {
+  const now = useNow();
+  const items = useQueue();
+  const { isOnline, lastSyncedAt } = useSyncStatus();
+  const { mutateAsync: syncNow } = useSyncNow();
+  const attentionItems = items.filter((item) => item.needsAttention);
+  const waitingItems = items.filter((item) => !item.needsAttention);
+  const subtitle =
+    lastSyncedAt === null ? 'Not synced yet' : `Last synced ${formatDayAndTime(lastSyncedAt, now)}`;
+
+  return (
+    <Screen>
+      <Header title="Offline queue" subtitle={subtitle} onBack={goBack} />
+      <ScreenBody onRefresh={syncNow}>
+        {!isOnline && (
+          <Banner
+            tone="violet"
+            icon="cloud-offline"
+            title="You're offline"
+            message="Your work is saved on this phone and will be sent when you're back online."
+          />
+        )}
+        {attentionItems.length > 0 && (
+          <Section title="Needs your attention">
+            {attentionItems.map((item) => (
+              <FailedActionCard key={item.action.client_id} item={item} />
+            ))}
+          </Section>
+        )}
+        {waitingItems.length > 0 && (
+          <Section title="Waiting to send">
+            <RowGroup>
+              {waitingItems.map((item) => (
+                <WaitingActionRow key={item.action.client_id} item={item} />
+              ))}
+            </RowGroup>
+          </Section>
+        )}
+        {items.length === 0 && (
+          <EmptyState
+            icon="cloud-done-outline"
+            tone="green"
+            title="Nothing waiting to send"
+            message="With no signal, your check-outs, check-ins and reports wait here until you're back online."
+          />
+        )}
+      </ScreenBody>
+      {waitingItems.length > 0 && <TryNowFooter />}
+    </Screen>
+  );
+}
