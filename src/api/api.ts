@@ -4,7 +4,10 @@ import { createAccountApi } from './accounts';
 import { type ClientOptions, createHttpClient } from './client';
 import { createCustodyApi } from './custody';
 import { createEventApi } from './events';
+import { createExportApi } from './exports';
+import { createImportApi } from './imports';
 import { createInviteApi } from './invites';
+import { createLabelApi } from './labels';
 import { createMediaApi } from './media';
 import { createTicketApi } from './tickets';
 import { createToolApi } from './tools';
@@ -23,7 +26,10 @@ export function createApi(
     ...createAccountApi(http),
     ...createCustodyApi(http),
     ...createEventApi(http),
+    ...createExportApi(http),
+    ...createImportApi(http, services.appendFile),
     ...createInviteApi(http),
+    ...createLabelApi(http),
     ...createMediaApi(http, services.appendFile),
     ...createTicketApi(http),
     ...createToolApi(http),

@@ -16,4 +16,5 @@ export const queryKeys = {
   users: ['users'],
   userDetail: (userId: string) => ['users', userId],
   invites: ['invites'],
+  exportRowCounts: (filter: EventFilter) => ['exports', filter],
 };

@@ -24,3 +24,8 @@ export const MAX_DUE_DAYS = 365;
 
 /** In one batch. */
 export const MAX_INVITE_COUNT = 200;
+
+export const IMPORT_LIMITS = { megabyteCount: 10, rowCount: 20_000 } as const;
+
+/** In one PDF. */
+export const MAX_LABEL_COUNT = 1000;

@@ -1,0 +1,16 @@
+import type { AxiosInstance } from 'axios';
+
+import { getResponseData } from './client';
+import type { FileRequest } from './downloads';
+import type { BindLabelsRequest, BindLabelsResponse, LabelPdfRequest } from './generated';
+
+export function createLabelApi(http: AxiosInstance) {
+  return {
+    bindLabels: (body: BindLabelsRequest) =>
+      http.post<BindLabelsResponse>('/labels/bind', body).then(getResponseData),
+  };
+}
+
+export function buildLabelFileRequest(body: LabelPdfRequest, fileStem: string): FileRequest {
+  return { path: '/labels/pdf', body, fileName: `${fileStem}.pdf`, mimeType: 'application/pdf' };
+}
