@@ -8,18 +8,16 @@ from contextlib import suppress
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
+import psycopg
 from alembic import command
 from flask import Flask
-from sqlalchemy import select
 from werkzeug.serving import make_server
 
 from dev.server.app import create_dev_app
 from dev.server.databases import create_database_if_missing, create_temporary_database
 from dev.server.demo.seed import seed_demo_company
 from dev.server.mailbox import Mailbox, run_mailbox
-from pegboard.extensions import get_session
 from pegboard.migrations import create_alembic_config, upgrade_database
-from pegboard.models import Organisation
 
 DATABASE_URL = os.environ.get("DATABASE_URL") or "postgresql:///pegboard_dev"
 SERVER_PORT = int(os.environ.get("EXPO_PUBLIC_DEV_SERVER_PORT", "8000"))
@@ -34,16 +32,19 @@ Sign in:  the tab on the right edge of the screen has test logins
 
 
 def seed_empty_database(app: Flask, database_url: str, mailbox: Mailbox) -> None:
-    with app.app_context():
-        if get_session().scalar(select(Organisation.id).limit(1)):
+    """Add the demo company. A marker table makes the next start redo an interrupted run."""
+    with psycopg.connect(database_url, autocommit=True) as connection:
+        if connection.execute(
+            "SELECT 1 FROM pg_tables WHERE tablename = 'unfinished_seed'"
+        ).fetchone():
+            command.downgrade(create_alembic_config(database_url), "base")
+            upgrade_database(database_url)
+        elif connection.execute("SELECT 1 FROM organisations").fetchone():
             return
-    print("Creating the demo company...", flush=True)
-    try:
+        print("Creating the demo company...", flush=True)
+        connection.execute("CREATE TABLE IF NOT EXISTS unfinished_seed ()")
         seed_demo_company(app, mailbox)
-    except BaseException:
-        # The next start would take half a company for a whole one.
-        command.downgrade(create_alembic_config(database_url), "base")
-        raise
+        connection.execute("DROP TABLE unfinished_seed")
     mailbox.mails.clear()
 
 
