@@ -16,3 +16,8 @@ export function getCacheKey(userId: string, name: string): string {
 export function getQueuePrefix(userId: string): string {
   return `${ROOT}/queue/${userId}/`;
 }
+
+/** A preference is kept on sign-out. */
+export function getPreferenceKey(userId: string, name: string): string {
+  return `${ROOT}/preferences/${userId}/${name}`;
+}

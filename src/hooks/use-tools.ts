@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useShallow } from 'zustand/react/shallow';
 
 import type { Tool } from '@/api/generated';
 import { queryKeys } from '@/api/query-keys';
@@ -21,6 +22,12 @@ export function useTools(filter?: ToolFilter): Tool[] {
 export function useTool(toolId: string | undefined): Tool | undefined {
   const { tools } = useSyncEngine();
   return useSyncState(() => (toolId === undefined ? undefined : tools.getTool(toolId)));
+}
+
+/** The cached tools among `toolIds`, in that order. */
+export function useToolsById(toolIds: readonly string[]): Tool[] {
+  const { tools } = useSyncEngine();
+  return useSyncState(useShallow(() => toolIds.flatMap((toolId) => tools.getTool(toolId) ?? [])));
 }
 
 export function useIsToolPending(toolId: string): boolean {

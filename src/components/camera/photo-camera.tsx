@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useRef, useState, type PropsWithChildren } from 'react';
+import { useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,21 +17,23 @@ import { useCamera } from '@/hooks/use-camera';
 const SHUTTER_SIZE = 80;
 
 interface PhotoCameraProps {
+  title?: string;
   /** The instruction above the shutter. */
   hint: string;
   /** Receives the URI of a compressed JPEG in the cache directory. */
   onCapture: (uri: string) => void;
   onClose: () => void;
-  /** Disables the shutter while the caller saves the last photo. */
-  isBusy?: boolean;
+  /** Replaces the hint and the shutter while the camera stays on. */
+  review?: ReactNode;
 }
 
 /** A photo camera that fills the screen. `children` go at the bottom, and pad for the home bar. */
 export function PhotoCamera({
+  title,
   hint,
   onCapture,
   onClose,
-  isBusy = false,
+  review,
   children,
 }: PropsWithChildren<PhotoCameraProps>) {
   const camera = useCamera();
@@ -50,16 +52,25 @@ export function PhotoCamera({
     <Viewfinder
       ref={previewRef}
       camera={camera}
-      header={<IconButton icon="close" label="Close camera" variant="scrim" onPress={onClose} />}
+      header={
+        <>
+          <IconButton icon="close" label="Close camera" variant="scrim" onPress={onClose} />
+          <View style={styles.title}>{title ? <CameraCaption text={title} /> : null}</View>
+        </>
+      }
       onReady={() => setIsReady(true)}
     >
       {camera.problem ? (
         <CameraNotice problem={camera.problem} onStart={camera.startCamera} />
       ) : (
         <View style={[styles.controls, !children && { marginBottom: insets.bottom }]}>
-          <ErrorBanner message={capture.error && "Couldn't take the photo. Try again."} />
-          <CameraCaption text={hint} />
-          <Shutter isReady={isReady} isBusy={isBusy || capture.isPending} onPress={takePhoto} />
+          {review ?? (
+            <>
+              <ErrorBanner message={capture.error && "Couldn't take the photo. Try again."} />
+              <CameraCaption text={hint} />
+              <Shutter isReady={isReady} isBusy={capture.isPending} onPress={takePhoto} />
+            </>
+          )}
         </View>
       )}
       {children}
@@ -90,6 +101,7 @@ function Shutter({ isReady, isBusy, onPress }: ShutterProps) {
 }
 
 const styles = StyleSheet.create({
+  title: { flex: 1 },
   controls: {
     ...CONTENT_COLUMN,
     flex: 1,

@@ -1,8 +1,6 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import type { LayoutRectangle } from 'react-native';
 
-import { CameraButton } from '@/components/camera/camera-button';
-import { CameraCaption } from '@/components/camera/camera-caption';
 import { CameraNotice } from '@/components/camera/camera-notice';
 import { getFrameBounds, ScanFrame } from '@/components/camera/scan-frame';
 import { useScanFilter } from '@/components/camera/use-scan-filter';
@@ -40,10 +38,10 @@ export function ScannerView({
   children,
 }: PropsWithChildren<ScannerViewProps>) {
   const camera = useCamera();
-  const [frame, setFrame] = useState<LayoutRectangle | null>(null);
+  const [frameArea, setFrameArea] = useState<LayoutRectangle | null>(null);
   const { handleDetection, handleCameraReady, repeatScan } = useScanFilter({
     isScanning: camera.isRunning && !isPaused,
-    frame,
+    frame: frameArea && getFrameBounds(frameArea),
     onScan,
   });
 
@@ -60,13 +58,12 @@ export function ScannerView({
         </CameraNotice>
       ) : (
         <>
-          <ScanFrame size={frame?.width ?? 0} onLayout={(area) => setFrame(getFrameBounds(area))}>
-            {repeatScan ? (
-              <CameraButton label="Scan this label again" icon="refresh" onPress={repeatScan} />
-            ) : (
-              <CameraCaption text={hint} />
-            )}
-          </ScanFrame>
+          <ScanFrame
+            hint={hint}
+            area={frameArea}
+            onLayout={setFrameArea}
+            onRepeatScan={repeatScan}
+          />
           {controls}
         </>
       )}

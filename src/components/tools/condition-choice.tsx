@@ -3,7 +3,7 @@ import { ChoiceGroup } from '@/components/forms/choice-group';
 import { Section } from '@/components/ui/section';
 import { CONDITIONS } from '@/constants/appearance';
 
-const CHOICES = (['good', 'issue', 'not_working'] as const).map((value) => ({
+export const CONDITION_CHOICES = (['good', 'issue', 'not_working'] as const).map((value) => ({
   value,
   ...CONDITIONS[value],
 }));
@@ -17,7 +17,7 @@ interface ConditionChoiceProps {
 export function ConditionChoice(props: ConditionChoiceProps) {
   return (
     <Section title="Condition">
-      <ChoiceGroup label="Condition" choices={CHOICES} {...props} />
+      <ChoiceGroup label="Condition" choices={CONDITION_CHOICES} {...props} />
     </Section>
   );
 }

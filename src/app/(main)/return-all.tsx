@@ -1,0 +1,93 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import {
+  BatchResultRow,
+  isBatchAccepted,
+  sortResults,
+  summarizeResults,
+} from '@/components/batch/batch-results';
+import { ReturnStep } from '@/components/check-in/return-step';
+import { goBack } from '@/components/nav/go-back';
+import { Header } from '@/components/nav/header';
+import { LoadFallback } from '@/components/status/load-fallback';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { RowGroup } from '@/components/ui/row-group';
+import { Screen, ScreenBody, ScreenFooter } from '@/components/ui/screen';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useBatchResults, type BatchResult } from '@/hooks/use-batch-results';
+import { useSession } from '@/hooks/use-session';
+import { useSyncNow, useSyncStatus } from '@/hooks/use-sync-status';
+import { useTools } from '@/hooks/use-tools';
+
+/** Returns the user's tools one after another: all, or those in the comma-separated `toolIds`. */
+export default function ReturnAllScreen() {
+  const { isFirstLoad, loadError } = useSyncStatus();
+  const { mutateAsync: syncNow } = useSyncNow();
+  if (!isFirstLoad) return <ReturnFlow />;
+  return (
+    <Screen>
+      <Header title="Return all" onBack={goBack} />
+      <ScreenBody>
+        <LoadFallback subject="your tools" error={loadError} onRetry={syncNow} />
+      </ScreenBody>
+    </Screen>
+  );
+}
+
+function ReturnFlow() {
+  const { toolIds } = useLocalSearchParams<{ toolIds?: string }>();
+  const heldTools = useTools({ holderId: useSession().user.id });
+  // Fixed when the flow starts, because each check-in takes a tool out of `heldTools`.
+  const [tools] = useState(heldTools.filter(({ id }) => toolIds?.split(',').includes(id) ?? true));
+  const [results, setResults] = useBatchResults();
+  const tool = tools[results.length];
+
+  if (tools.length === 0) {
+    return (
+      <Screen>
+        <Header title="Return all" onBack={goBack} />
+        <EmptyState
+          icon="briefcase-outline"
+          title="Nothing to return"
+          message="Tools that you check out can be returned here in one go."
+        />
+      </Screen>
+    );
+  }
+  if (!tool) return <ReturnSummary results={results} />;
+  return (
+    <ReturnStep
+      title={`Tool ${results.length + 1} of ${tools.length}`}
+      tool={tool}
+      onResult={(result) => setResults([...results, result])}
+    />
+  );
+}
+
+function ReturnSummary({ results }: { results: readonly BatchResult[] }) {
+  const summary = summarizeResults(results, 'checked in');
+  useAnnouncement(summary);
+  return (
+    <Screen>
+      <Header title="Return all" />
+      <ScreenBody>
+        {isBatchAccepted(results) ? (
+          <Banner tone="green" icon="checkmark-circle" title={summary} />
+        ) : (
+          <Banner tone="amber" icon="alert-circle" title={summary} />
+        )}
+        <RowGroup>
+          {sortResults(results).map((result) => (
+            <BatchResultRow key={result.tool.id} result={result} verb="checked in" />
+          ))}
+        </RowGroup>
+      </ScreenBody>
+      <ScreenFooter>
+        <Button label="Done" onPress={goBack} />
+      </ScreenFooter>
+    </Screen>
+  );
+}
