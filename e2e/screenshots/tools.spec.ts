@@ -1,0 +1,56 @@
+import { expect, test } from '../support/screenshot-fixtures';
+
+const TOOL_LIST_URL = /\/tools\?/;
+
+test('tools: list, filter, search and offline', async ({ demo, openPhone, captureScreen }) => {
+  const phone = await openPhone(demo.admin);
+  const { page } = phone;
+  await expect(page.getByText(/synced just now/)).toBeVisible();
+  await captureScreen('tools');
+
+  await phone.goOffline();
+  await page.getByRole('radio', { name: /^Overdue/ }).click();
+  await captureScreen('tools-overdue-offline');
+
+  await page.getByRole('searchbox').fill('theodolite');
+  await expect(page.getByText('No matching tools')).toBeVisible();
+  await captureScreen('tools-no-matches');
+});
+
+test('tools: empty, then the longest text', async ({ organisation, openPhone, captureScreen }) => {
+  const { page } = await openPhone(organisation.admin);
+  await expect(page.getByText('No tools yet — add one')).toBeVisible();
+  await captureScreen('tools-empty');
+
+  const tool = await organisation.admin.createTool({
+    name: 'Cordless Brushless Rotary Hammer with Dust Extraction System',
+    asset_tag: 'WAREHOUSE-NORTH-POWER-TOOLS-000000001234',
+    location: 'North warehouse, mezzanine level, aisle 14, locked cage behind the loading dock',
+  });
+  await expect(page.getByText(tool.name)).toBeVisible();
+  await captureScreen('tools-long-text');
+});
+
+test('tools: loading', async ({ demo, openPhone, captureScreen }) => {
+  const { page } = await openPhone(demo.employee, {
+    beforeStart: (page) => page.route(TOOL_LIST_URL, () => undefined),
+  });
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen('tools-loading');
+});
+
+test('tools: server error', async ({ demo, openPhone, captureScreen }) => {
+  const json = { code: 'internal_error', message: '' };
+  const { page } = await openPhone(demo.employee, {
+    beforeStart: (page) =>
+      page.route(TOOL_LIST_URL, (route) => route.fulfill({ status: 500, json })),
+  });
+  await expect(page.getByText("Couldn't load the tools")).toBeVisible();
+  await captureScreen('tools-error');
+});
+
+test('unknown link', async ({ demo, openPhone, captureScreen }) => {
+  const { page } = await openPhone(demo.employee, { path: '/no-such-route' });
+  await expect(page.getByText('Nothing here')).toBeVisible();
+  await captureScreen('not-found');
+});
