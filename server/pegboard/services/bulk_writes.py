@@ -1,13 +1,14 @@
 """Writes to thousands of tools in a few statements, which keeps the organisation's lock short."""
 
 from collections.abc import Mapping, Sequence
-from uuid import UUID, uuid4, uuid5
+from uuid import uuid4
 
 from pydantic_core import to_json
 from sqlalchemy import JSON, TableValuedAlias, cast, func, insert, literal, select, text, update
 
 from pegboard.models import Event, EventType, Tool
 from pegboard.services.context import WriteContext
+from pegboard.services.events import allocate_event_client_id
 
 # Values by column name. Every row of a call has the same keys, including `id`.
 Rows = Sequence[Mapping[str, object]]
@@ -74,10 +75,3 @@ def _build_row_source(model: type[Tool | Event], rows: Rows) -> TableValuedAlias
     row_type = text(f"NULL::{model.__tablename__}")
     rows_json = cast(literal(to_json(rows).decode()), JSON)
     return func.json_populate_recordset(row_type, rows_json).table_valued(*rows[0])
-
-
-def allocate_event_client_id(write: WriteContext) -> UUID:
-    """Return the write's `client_id` for its first event, and a derived one after that."""
-    index = write.event_count
-    write.event_count += 1
-    return uuid5(write.client_id, str(index)) if index else write.client_id

@@ -13,7 +13,7 @@ from pegboard.services.imports.sheets import Row
 from pegboard.services.imports.table import Table
 
 # Line breaks are absent: a QR code may end in one, and the other fields trim their own.
-_PADDING = " \t\xa0\u200b\u3000\ufeff"
+_PADDING = " \0\t\xa0\u200b\u3000\ufeff"
 _PLACEHOLDERS = {"-", "--", "\u2013", "\u2014", "?", "n/a", "na", "nan", "none", "null", "tbd"}
 _FIELDS_WITHOUT_PLACEHOLDERS = {
     ImportField.ASSET_TAG,
@@ -23,7 +23,7 @@ _FIELDS_WITHOUT_PLACEHOLDERS = {
 _IDENTIFIER_FIELDS = {ImportField.ASSET_TAG, ImportField.QR_VALUE, ImportField.SERIAL_NUMBER}
 _FORMULA_ERRORS = {"#DIV/0!", "#N/A", "#NAME?", "#NULL!", "#NUM!", "#REF!", "#VALUE!", "#ERROR!"}
 _ROUNDED_NUMBER = re.compile(r"\d(?:[.,]\d{1,14})?E\+\d\d")
-_DAYS_UNIT = re.compile(r"(?<=\d) ?(?:days?|d)$", re.IGNORECASE)
+_DAYS_UNIT = re.compile(r"(?<=\d)\s?(?:days?|d)$", re.IGNORECASE)
 _TOTAL_ROW = re.compile(r"\s*(?:grand |sub-?)?totals?[\W\d]*", re.IGNORECASE)
 
 # Any other status is Available, since a loan cannot be imported.
@@ -108,7 +108,7 @@ def _parse_cell(import_field: ImportField, text: str) -> str | None:
         return _STATUSES.get(" ".join(text.lower().replace("_", " ").split()))
     if import_field is ImportField.DEFAULT_DUE_DAYS:
         return _DAYS_UNIT.sub("", text)
-    return text
+    return text if import_field is ImportField.QR_VALUE else text.replace("\xa0", " ")
 
 
 def _describe_error(error: ErrorDetails) -> str:

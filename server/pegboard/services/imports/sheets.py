@@ -10,7 +10,7 @@ from pegboard.errors import InvalidFieldsError, PayloadTooLargeError
 MAX_COLUMN_COUNT = 100
 HEADER_SEARCH_ROW_COUNT = 30
 # Also matches a rule drawn with dashes or the like.
-_BLANK_ROW = re.compile(r"[\s\-=_*\x1a]*")
+_BLANK_ROW = re.compile(r"[\s\-=_*`~\x00\x1a]*")
 
 
 class InvalidFileError(InvalidFieldsError):
