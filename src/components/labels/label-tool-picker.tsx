@@ -1,0 +1,107 @@
+import { useDeferredValue, useState } from 'react';
+
+import type { Tool } from '@/api/generated';
+import { PickerSheet } from '@/components/nav/picker-sheet';
+import { ToolTile } from '@/components/tools/tool-tile';
+import { Button } from '@/components/ui/button';
+import { ButtonRow } from '@/components/ui/button-row';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Icon } from '@/components/ui/icon';
+import { Row } from '@/components/ui/row';
+import { triggerSelectionHaptic } from '@/device/haptics';
+import { useTools } from '@/hooks/use-tools';
+import { formatNumber, joinDetails } from '@/lib/text';
+
+interface LabelToolPickerProps {
+  onConfirm: (tools: Tool[]) => void;
+  onClose: () => void;
+}
+
+/** A choice of several tools. The selection is kept across searches. */
+export function LabelToolPicker({ onConfirm, onClose }: LabelToolPickerProps) {
+  const [query, setQuery] = useState('');
+  const [selection, setSelection] = useState<ReadonlyMap<string, Tool>>(new Map());
+  const tools = useTools({ isActive: true, query: useDeferredValue(query) });
+  const areAllSelected = tools.length > 0 && tools.every((tool) => selection.has(tool.id));
+
+  function setSelected(changedTools: readonly Tool[], isSelected: boolean) {
+    triggerSelectionHaptic();
+    const newSelection = new Map(selection);
+    for (const tool of changedTools) {
+      if (isSelected) newSelection.set(tool.id, tool);
+      else newSelection.delete(tool.id);
+    }
+    setSelection(newSelection);
+  }
+
+  return (
+    <PickerSheet
+      title="Choose tools"
+      subtitle={`${formatNumber(selection.size)} selected`}
+      searchLabel="Search by name or tag"
+      query={query}
+      onQueryChange={setQuery}
+      onClose={onClose}
+      items={tools}
+      renderRow={(tool) => (
+        <CheckboxRow
+          tool={tool}
+          isSelected={selection.has(tool.id)}
+          onChange={(isSelected) => setSelected([tool], isSelected)}
+        />
+      )}
+      emptyState={
+        <EmptyState
+          icon="search"
+          tone="grey"
+          title={query ? 'No matching tools' : 'No tools yet'}
+        />
+      }
+      footer={
+        <ButtonRow>
+          <Button
+            label={areAllSelected ? 'Select none' : 'Select all'}
+            variant="neutral"
+            isDisabled={tools.length === 0}
+            onPress={() => setSelected(tools, !areAllSelected)}
+          />
+          <Button
+            label="Continue"
+            isDisabled={selection.size === 0}
+            onPress={() => onConfirm([...selection.values()])}
+          />
+        </ButtonRow>
+      }
+    />
+  );
+}
+
+interface CheckboxRowProps {
+  tool: Tool;
+  isSelected: boolean;
+  onChange: (isSelected: boolean) => void;
+}
+
+function CheckboxRow({ tool, isSelected, onChange }: CheckboxRowProps) {
+  return (
+    <Row
+      role="checkbox"
+      aria-checked={isSelected}
+      leading={<ToolTile tool={tool} tone={isSelected ? 'blue' : 'grey'} />}
+      title={tool.name}
+      subtitle={joinDetails(
+        tool.asset_tag,
+        tool.location,
+        tool.qr_value === null && 'No label yet',
+      )}
+      trailing={
+        <Icon
+          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+          size={26}
+          color={isSelected ? 'blue' : 'muted'}
+        />
+      }
+      onPress={() => onChange(!isSelected)}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { buildLabelFileRequest } from '@/api/labels';
+import { useServices } from '@/context/services';
+import { buildPdfRequest, type LabelBatch } from '@/lib/label-batch';
+
+import { useDownloadFile } from './use-api';
+import { useOnlineWrite } from './use-online-write';
+
+interface LabelOutput {
+  batch: LabelBatch;
+  destination: 'printer' | 'share_sheet';
+}
+
+/** Gives the batch's unlabelled tools a QR value, then prints or shares its PDF. */
+export function useOutputLabels() {
+  const { documents } = useServices();
+  const downloadFile = useDownloadFile();
+  const bindLabels = useOnlineWrite(
+    (toolIds: string[], { api, clientId }) =>
+      api.bindLabels({ tool_ids: toolIds, client_id: clientId }),
+    (toolIds) => toolIds.join(),
+  );
+
+  return useMutation({
+    mutationFn: async ({ batch, destination }: LabelOutput) => {
+      const request = buildPdfRequest(batch);
+      if (request.tool_ids) await bindLabels.mutateAsync(request.tool_ids);
+      const fileStem = `labels-${batch.offset + 1}-${batch.offset + batch.labelCount}`;
+      const file = await downloadFile(buildLabelFileRequest(request, fileStem));
+      await (destination === 'printer' ? documents.printPdf(file) : documents.shareFile(file));
+    },
+  });
+}
