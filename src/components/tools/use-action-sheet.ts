@@ -7,12 +7,14 @@ import { goBack } from '@/components/nav/go-back';
 import { showToast } from '@/components/ui/toast';
 import { triggerErrorHaptic } from '@/device/haptics';
 import { useSubmitAction } from '@/hooks/use-submit-action';
-import { isAccepted, type ActionInput } from '@/sync/submitter';
+import { isAccepted, type ActionInput, type SubmitOutcome } from '@/sync/submitter';
 
 interface SuccessText {
   title: string;
   message?: string;
 }
+
+export type SuccessDescriber = (tool: Tool) => SuccessText;
 
 /** Reports stored field work, and says so if the server does not have it yet. */
 export function showOutcomeToast(status: 'synced' | 'pending', text: SuccessText): void {
@@ -23,23 +25,25 @@ export function showOutcomeToast(status: 'synced' | 'pending', text: SuccessText
   );
 }
 
-/** Runs a sheet that submits one queued action: the result, the discard guard and closing. */
-export function useActionSheet(cachedTool: Tool, hasDraft: boolean) {
+/** Runs a sheet that submits once: the result, the discard guard and closing. */
+export function useSheetSubmission(cachedTool: Tool, hasDraft: boolean) {
   const navigation = useNavigation();
-  const { submitAction } = useSubmitAction();
   const [submittedTool, setSubmittedTool] = useState<Tool | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   // Taps can arrive before the render that disables the button, and each would close a route.
   const isSubmittingRef = useRef(false);
   const { releaseGuard } = useDiscardGuard(hasDraft && submittedTool === null);
 
-  async function submitAndClose(input: ActionInput, describeSuccess: (tool: Tool) => SuccessText) {
+  async function runAndClose(
+    submit: () => Promise<SubmitOutcome>,
+    describeSuccess: SuccessDescriber,
+  ) {
     if (isSubmittingRef.current) return;
     isSubmittingRef.current = true;
     setSubmittedTool(cachedTool);
     setErrorMessage(null);
 
-    const outcome = await submitAction(input);
+    const outcome = await submit();
     const isOpen = navigation.isFocused();
     if (isAccepted(outcome)) {
       releaseGuard();
@@ -60,6 +64,17 @@ export function useActionSheet(cachedTool: Tool, hasDraft: boolean) {
     tool: submittedTool ?? cachedTool,
     isSubmitting: submittedTool !== null,
     errorMessage,
-    submitAndClose,
+    runAndClose,
+  };
+}
+
+/** Runs a sheet that submits one queued action. */
+export function useActionSheet(cachedTool: Tool, hasDraft: boolean) {
+  const { submitAction } = useSubmitAction();
+  const { runAndClose, ...sheet } = useSheetSubmission(cachedTool, hasDraft);
+  return {
+    ...sheet,
+    submitAndClose: (input: ActionInput, describeSuccess: SuccessDescriber) =>
+      runAndClose(() => submitAction(input), describeSuccess),
   };
 }
