@@ -5,6 +5,9 @@ const ROOT = `v${FORMAT_VERSION}`;
 
 export const ACCOUNT_KEY = `${ROOT}/account`;
 
+/** Set once this installation has asked for the notification permission. */
+export const REMINDER_PROMPT_KEY = `${ROOT}/reminder-prompt`;
+
 /** Everything under this prefix can be fetched again, and is deleted on sign-out. */
 export const CACHE_PREFIX = `${ROOT}/cache/`;
 

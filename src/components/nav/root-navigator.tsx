@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 
 import { THEMES } from '@/constants/theme';
 import { useAuthState } from '@/hooks/use-auth';
+import { useReminderSync } from '@/hooks/use-reminders';
 import { useThemeName } from '@/hooks/use-theme';
 
 const NAVIGATION_THEMES = {
@@ -15,6 +16,7 @@ const NAVIGATION_THEMES = {
 export function RootNavigator() {
   const themeName = useThemeName();
   const { status } = useAuthState();
+  useReminderSync();
 
   useEffect(() => {
     if (status !== 'loading') SplashScreen.hide();
