@@ -1,4 +1,4 @@
-import type { Tool } from '@/api/generated';
+import type { CurrentUser, Tool } from '@/api/generated';
 
 import { isToolMissing } from './tool-state';
 
@@ -34,32 +34,39 @@ const FOOTER_LAYOUTS: ToolCommand[][] = [
   ['report_problem'],
 ];
 
-interface CommandContext {
-  userId: string;
-  isAdmin: boolean;
-  /** Absent while the tool's tickets are unknown. */
-  openTicketCount?: number;
-}
+/** At most two of these apply at once. */
+const CARD_COMMANDS: ToolCommand[] = [
+  'decline_transfer',
+  'accept_transfer',
+  'offer_transfer',
+  'cancel_transfer',
+  'mark_found',
+  'check_in',
+];
 
-export interface ToolCommands {
+interface ToolCommands {
   all: ToolCommand[];
   /** `footer` and `menu` partition `all` for Tool detail. */
   footer: ToolCommand[];
   menu: ToolCommand[];
+  /** For a card in My Tools. */
+  card: ToolCommand[];
 }
 
-/** Returns what the user can do with `tool` in its current state. */
+/** Returns what the user can do with `tool` now. Omit `openTicketCount` if it is unknown. */
 export function getToolCommands(
   tool: Tool,
-  { userId, isAdmin, openTicketCount }: CommandContext,
+  user: Pick<CurrentUser, 'id' | 'role'>,
+  openTicketCount?: number,
 ): ToolCommands {
+  const isAdmin = user.role === 'admin';
   const isActive = tool.status !== 'retired';
   const needsRepair = tool.status === 'needs_repair';
   const isMissing = isToolMissing(tool);
   const isHeld = tool.holder_id !== null;
-  const isHolder = tool.holder_id === userId;
+  const isHolder = tool.holder_id === user.id;
   const isOffered = tool.offer_id !== null;
-  const isRecipient = tool.offer_recipient_id === userId;
+  const isRecipient = tool.offer_recipient_id === user.id;
 
   const isApplicable: Record<ToolCommand, boolean> = {
     accept_transfer: isRecipient,
@@ -83,5 +90,6 @@ export function getToolCommands(
 
   const all = TOOL_COMMANDS.filter((command) => isApplicable[command]);
   const footer = FOOTER_LAYOUTS.find((layout) => layout.every((name) => isApplicable[name])) ?? [];
-  return { all, footer, menu: all.filter((command) => !footer.includes(command)) };
+  const menu = all.filter((command) => !footer.includes(command));
+  return { all, footer, menu, card: CARD_COMMANDS.filter((command) => isApplicable[command]) };
 }

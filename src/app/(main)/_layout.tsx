@@ -1,7 +1,9 @@
 import { Stack, type NativeStackNavigationOptions } from 'expo-router';
 
 import { useFailureToasts } from '@/components/queue/use-failure-toasts';
+import { openTool } from '@/components/tools/open-tool';
 import { useColleagueSync } from '@/hooks/use-colleagues';
+import { useReminderTaps } from '@/hooks/use-reminders';
 import { useSession } from '@/hooks/use-session';
 
 // A link straight to a screen or sheet still has the tabs beneath it.
@@ -20,6 +22,7 @@ export default function MainLayout() {
   const { isAdmin } = useSession();
   useColleagueSync();
   useFailureToasts();
+  useReminderTaps(openTool);
   return (
     <Stack
       screenOptions={({ route }) =>
@@ -31,6 +34,8 @@ export default function MainLayout() {
         <Stack.Screen name="admin" />
         <Stack.Screen name="(sheets)/resolve-ticket" />
         <Stack.Screen name="(sheets)/rename-organisation" />
+        <Stack.Screen name="(sheets)/due-time" />
+        <Stack.Screen name="(sheets)/write-off" />
       </Stack.Protected>
     </Stack>
   );

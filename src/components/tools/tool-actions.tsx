@@ -1,39 +1,31 @@
-import { router } from 'expo-router';
-
 import type { Tool } from '@/api/generated';
-import { Button } from '@/components/ui/button';
-import { ButtonRow } from '@/components/ui/button-row';
+import { MenuButton } from '@/components/nav/menu-button';
+import { COMMAND_APPEARANCES, describeCommand } from '@/components/tools/command-appearance';
+import { CommandButtons } from '@/components/tools/command-buttons';
+import { useCommandRunner } from '@/components/tools/use-command-runner';
 import { ScreenFooter } from '@/components/ui/screen';
-import { useSession } from '@/hooks/use-session';
+import type { ToolCommand } from '@/lib/tool-commands';
 
-/** The footer of Tool detail: what the user can do with the tool in its current state. */
-export function ToolActions({ tool }: { tool: Tool }) {
-  const { user } = useSession();
-  const params = { toolId: tool.id };
-  if (tool.status === 'retired') return null;
+interface ToolActionsProps {
+  tool: Tool;
+  commands: readonly ToolCommand[];
+}
+
+export function ToolFooter({ tool, commands }: ToolActionsProps) {
+  if (commands.length === 0) return null;
   return (
     <ScreenFooter>
-      <ButtonRow>
-        <Button
-          label="Report problem"
-          variant="neutral"
-          onPress={() => router.push({ pathname: '/report-problem', params })}
-        />
-        {tool.status === 'available' && (
-          <Button
-            label="Check out"
-            icon="arrow-up-circle"
-            onPress={() => router.push({ pathname: '/check-out', params })}
-          />
-        )}
-        {tool.holder_id === user.id && (
-          <Button
-            label="Check in"
-            icon="arrow-down-circle"
-            onPress={() => router.push({ pathname: '/check-in', params })}
-          />
-        )}
-      </ButtonRow>
+      <CommandButtons tool={tool} commands={commands} size="large" />
     </ScreenFooter>
   );
+}
+
+export function ToolMenu({ tool, commands }: ToolActionsProps) {
+  const { runCommand } = useCommandRunner(tool);
+  const items = commands.map((command) => ({
+    ...COMMAND_APPEARANCES[command],
+    description: describeCommand(command, tool),
+    onSelect: () => runCommand(command),
+  }));
+  return <MenuButton title={tool.name} items={items} />;
 }

@@ -1,0 +1,91 @@
+import { router } from 'expo-router';
+import { useForm } from 'react-hook-form';
+
+import type { Tool } from '@/api/generated';
+import { NoteField } from '@/components/forms/note-field';
+import { MissingBanner } from '@/components/missing/missing-banner';
+import { ToolSheet } from '@/components/tools/tool-sheet';
+import { UnavailableSheet } from '@/components/tools/unavailable-sheet';
+import { useActionSheet } from '@/components/tools/use-action-sheet';
+import { ErrorBanner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { useSession } from '@/hooks/use-session';
+import { getToolCommands } from '@/lib/tool-commands';
+import { isToolMissing } from '@/lib/tool-state';
+
+/** Each of these clears the missing mark too, so it replaces "Mark as found". */
+const CUSTODY_STEPS = [
+  { command: 'check_out', pathname: '/check-out', label: 'Found it, check it out' },
+  { command: 'check_in', pathname: '/check-in', label: 'Found it, check it in' },
+  { command: 'force_check_in', pathname: '/check-in', label: 'Found it, check it in' },
+] as const;
+
+function CustodyStepButton({ tool, isDisabled }: { tool: Tool; isDisabled: boolean }) {
+  const { user } = useSession();
+  const commands = getToolCommands(tool, user).all;
+  const step = CUSTODY_STEPS.find(({ command }) => commands.includes(command));
+  if (!step) return null;
+  return (
+    <Button
+      label={step.label}
+      variant="tinted"
+      size="regular"
+      isDisabled={isDisabled}
+      onPress={() => router.replace({ pathname: step.pathname, params: { toolId: tool.id } })}
+    />
+  );
+}
+
+function describeDestination(tool: Tool, userId: string): string {
+  if (tool.holder_id === userId) return "It's still checked out to you.";
+  if (tool.holder_id !== null) return `It's still checked out to ${tool.holder_name}.`;
+  return tool.location ? `It goes back to ${tool.location}.` : 'Nobody has it checked out.';
+}
+
+export function MarkFoundSheet({ tool: cachedTool }: { tool: Tool }) {
+  const { user } = useSession();
+  const { control, handleSubmit, formState } = useForm({ defaultValues: { note: '' } });
+  const { tool, isSubmitting, errorMessage, submitAndClose } = useActionSheet(
+    cachedTool,
+    formState.isDirty && isToolMissing(cachedTool),
+  );
+  const destinationText = describeDestination(tool, user.id);
+
+  const submitForm = handleSubmit(({ note }) =>
+    submitAndClose({ kind: 'mark_found', toolId: tool.id, payload: { note: note.trim() } }, () => ({
+      title: `${tool.name} marked as found`,
+      message: destinationText,
+    })),
+  );
+
+  if (tool.missing_since === null) {
+    return (
+      <UnavailableSheet
+        tool={tool}
+        title="No longer missing"
+        message={tool.status === 'retired' ? 'It has been written off.' : 'It has been found.'}
+      />
+    );
+  }
+  return (
+    <ToolSheet
+      tool={tool}
+      title={`Found ${tool.name}?`}
+      footer={
+        <>
+          <ErrorBanner message={errorMessage} />
+          <Button
+            label="Mark as found"
+            icon="checkmark-circle"
+            isLoading={isSubmitting}
+            onPress={submitForm}
+          />
+          <CustodyStepButton tool={tool} isDisabled={isSubmitting} />
+        </>
+      }
+    >
+      <MissingBanner missingSince={tool.missing_since} message={destinationText} />
+      <NoteField control={control} name="note" label="Where was it? (optional)" />
+    </ToolSheet>
+  );
+}

@@ -1,0 +1,74 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import type { Tool } from '@/api/generated';
+import { NoteField } from '@/components/forms/note-field';
+import { ToolSheet } from '@/components/tools/tool-sheet';
+import { UnavailableSheet } from '@/components/tools/unavailable-sheet';
+import { useActionSheet } from '@/components/tools/use-action-sheet';
+import { ErrorBanner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import { useIsCommandAvailable } from '@/hooks/use-command-availability';
+import { isToolMissing } from '@/lib/tool-state';
+
+const formSchema = z.object({ note: z.string().trim().min(1, 'Say where it was last seen') });
+
+export function ReportMissingSheet({ tool: cachedTool }: { tool: Tool }) {
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { note: '' },
+  });
+  const isAvailable = useIsCommandAvailable(cachedTool, 'report_missing');
+  const { tool, isSubmitting, errorMessage, submitAndClose } = useActionSheet(
+    cachedTool,
+    formState.isDirty && isAvailable,
+  );
+
+  const submitForm = handleSubmit((payload) =>
+    submitAndClose({ kind: 'report_missing', toolId: tool.id, payload }, () => ({
+      title: `${tool.name} reported missing`,
+    })),
+  );
+
+  if (!isAvailable && !isSubmitting) {
+    return (
+      <UnavailableSheet
+        tool={tool}
+        title="Can't report this missing"
+        message={
+          isToolMissing(tool) ? 'It has already been reported.' : "It isn't checked out to you."
+        }
+      />
+    );
+  }
+  return (
+    <ToolSheet
+      tool={tool}
+      title={`Report ${tool.name} missing`}
+      detail={tool.holder_name}
+      footer={
+        <>
+          <ErrorBanner message={errorMessage} />
+          <Button
+            label="Report missing"
+            icon="help-circle"
+            isLoading={isSubmitting}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <Text color="secondary">
+        Everyone will see it as Missing, and whoever scans it can mark it as found.
+      </Text>
+      <NoteField
+        control={control}
+        name="note"
+        label="Where was it last seen?"
+        placeholder="A job, a van, a day"
+      />
+    </ToolSheet>
+  );
+}

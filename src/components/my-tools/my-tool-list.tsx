@@ -1,0 +1,92 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import type { Tool } from '@/api/generated';
+import { ToolCard } from '@/components/my-tools/tool-card';
+import { LoadFallback } from '@/components/status/load-fallback';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { CardList } from '@/components/ui/list';
+import { ScreenBody } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
+import { CONTENT_COLUMN, SPACING } from '@/constants/theme';
+import { useSyncNow, useSyncStatus } from '@/hooks/use-sync-status';
+import { isToolMissing } from '@/lib/tool-state';
+
+interface MyToolListProps {
+  heldTools: readonly Tool[];
+  offeredTools: readonly Tool[];
+}
+
+function NoHeldTools() {
+  return (
+    <EmptyState
+      icon="briefcase-outline"
+      title="You have no tools checked out"
+      message="Scan a tool's label to take it with you."
+      action={{ label: 'Scan a tool', icon: 'scan', onPress: () => router.navigate('/scan') }}
+    />
+  );
+}
+
+function Offers({ heldTools, offeredTools }: MyToolListProps) {
+  if (offeredTools.length === 0) return null;
+  return (
+    <View style={styles.offers}>
+      <Section title="Offered to you">
+        {offeredTools.map((tool) => (
+          <ToolCard key={tool.id} tool={tool} />
+        ))}
+      </Section>
+      {heldTools.length > 0 && <Section title="Checked out" />}
+    </View>
+  );
+}
+
+export function MyToolList({ heldTools, offeredTools }: MyToolListProps) {
+  const { isFirstLoad, loadError } = useSyncStatus();
+  const { mutateAsync: syncNow } = useSyncNow();
+
+  if (heldTools.length + offeredTools.length === 0) {
+    return (
+      <ScreenBody onRefresh={syncNow}>
+        {isFirstLoad ? (
+          <LoadFallback subject="your tools" error={loadError} onRetry={syncNow} />
+        ) : (
+          <NoHeldTools />
+        )}
+      </ScreenBody>
+    );
+  }
+
+  const returnableIds = heldTools.filter((tool) => !isToolMissing(tool)).map(({ id }) => id);
+  return (
+    <>
+      <CardList
+        data={heldTools}
+        renderItem={({ item }) => <ToolCard tool={item} />}
+        ListHeaderComponent={<Offers heldTools={heldTools} offeredTools={offeredTools} />}
+        ListEmptyComponent={<NoHeldTools />}
+        onRefresh={syncNow}
+      />
+      {returnableIds.length > 1 && (
+        <View style={styles.footer}>
+          <Button
+            label="Return all"
+            icon="albums"
+            variant="tinted"
+            size="regular"
+            onPress={() =>
+              router.push({ pathname: '/return-all', params: { toolIds: returnableIds.join(',') } })
+            }
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  offers: { gap: SPACING.lg, paddingBottom: SPACING.sm },
+  footer: { ...CONTENT_COLUMN, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+});
