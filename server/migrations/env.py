@@ -7,7 +7,9 @@ from pegboard.models import Base
 from pegboard.settings import DatabaseSettings, load_settings
 
 database_url = context.config.attributes.get("database_url")
-engine = create_database_engine(database_url or load_settings(DatabaseSettings).database_url)
+engine = create_database_engine(
+    database_url or load_settings(DatabaseSettings).database_url, has_timeouts=False
+)
 with engine.connect() as connection:
     context.configure(connection, target_metadata=Base.metadata, compare_server_default=True)
     with context.begin_transaction():

@@ -15,6 +15,8 @@ from pegboard.tasks import init_celery
 from pegboard.web.authentication import init_authentication
 from pegboard.web.error_handlers import register_error_handlers
 from pegboard.web.parsing import MAX_JSON_BYTES
+from pegboard.web.responses import init_responses
+from pegboard.web.socket_limits import limit_socket_input
 
 # Requests publish to Redis after their commit, so a hung Redis must not hold them up.
 _REDIS_TIMEOUTS = {"socket_timeout": 0.5, "socket_connect_timeout": 0.5}
@@ -31,6 +33,7 @@ def create_app(
     app.config["MAX_CONTENT_LENGTH"] = MAX_JSON_BYTES
     init_resources(app, settings)
     init_authentication(app)
+    init_responses(app)
     init_mail(app, settings)
     init_celery(app, celery_config or _build_celery_config(settings))
     init_sockets(app, socketio_options or _build_socketio_options(settings))
@@ -39,8 +42,9 @@ def create_app(
     app.register_blueprint(cli.blueprint)
 
     proxy_count = settings.trusted_proxy_count
+    wsgi_app = ProxyFix(limit_socket_input(app.wsgi_app), x_for=proxy_count, x_proto=proxy_count)
     # Assigning to wsgi_app is how Flask documents adding middleware.
-    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
+    app.wsgi_app = wsgi_app  # type: ignore[method-assign]
     return app
 
 

@@ -9,14 +9,19 @@ from celery.schedules import crontab
 from flask import Flask
 
 from pegboard import smtp
-from pegboard.extensions import get_session
-from pegboard.services import digest
+from pegboard.extensions import get_session, get_settings
+from pegboard.services import digest, expiry
 from pegboard.services.context import Mail
 
 logger = logging.getLogger(__name__)
 
 # Keeps sign-in codes out of the worker's log.
 _MAIL_OPTIONS: dict[str, Any] = {"argsrepr": "(...)"}
+_BEAT_SCHEDULE = {
+    # Every time zone's offset is a multiple of 15 minutes.
+    "digests": {"task": "send_digests", "schedule": crontab(minute="*/15")},
+    "expiry": {"task": "delete_expired_data", "schedule": crontab(minute="*/15")},
+}
 
 
 def init_celery(app: Flask, config: Mapping[str, Any]) -> None:
@@ -30,8 +35,7 @@ def init_celery(app: Flask, config: Mapping[str, Any]) -> None:
         config,
         task_ignore_result=True,
         task_acks_late=True,
-        # Every time zone's offset is a multiple of 15 minutes.
-        beat_schedule={"digests": {"task": "send_digests", "schedule": crontab(minute="*/15")}},
+        beat_schedule=_BEAT_SCHEDULE,
     )
     celery.set_default()
     app.extensions["celery"] = celery
@@ -59,3 +63,8 @@ def send_mail(recipient: str, subject: str, body: str) -> None:
 @shared_task(name="send_digests")
 def send_digests() -> None:
     digest.send_due_digests(get_session(), enqueue_mails)
+
+
+@shared_task(name="delete_expired_data")
+def delete_expired_data() -> None:
+    expiry.delete_expired_data(get_session(), get_settings().media_directory)

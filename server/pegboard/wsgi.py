@@ -2,5 +2,7 @@
 
 from pegboard.app import create_app
 from pegboard.settings import Settings, load_settings
+from pegboard.web.request_ids import configure_logging
 
+configure_logging()
 app = create_app(load_settings(Settings))

@@ -7,6 +7,7 @@ from PIL import ExifTags, Image
 from tests.support.actions import check_in, check_out
 from tests.support.api_client import create_id, expect_success, get_error
 from tests.support.factories import build_jpeg, create_photo, create_tool, encode_image
+from tests.support.files import count_files
 
 
 def upload_and_download(client, content, **query):
@@ -29,10 +30,6 @@ def build_jpeg_header(side_length):
     content = build_jpeg()
     size_offset = content.index(b"\xff\xc0") + 5
     return content[:size_offset] + side_length.to_bytes(2) * 2 + content[size_offset + 4 :]
-
-
-def count_files(directory):
-    return sum(path.is_file() for path in directory.rglob("*"))
 
 
 def test_rotated_photo_ends_upright_at_1600_pixels(employee):
@@ -130,6 +127,26 @@ def test_disk_failure_answers_503_and_leaves_no_file(settings, employee, monkeyp
 
     assert get_error(employee.upload("/media", build_jpeg())) == (503, "service_unavailable")
     assert count_files(settings.media_directory) == 0
+
+
+def test_disk_failure_during_a_replay_keeps_the_photo(employee, monkeypatch):
+    client_id = create_id()
+    key = employee.upload("/media", build_jpeg(), client_id=client_id).json["key"]
+    monkeypatch.setattr("os.fsync", Mock(side_effect=OSError("No space left on device")))
+
+    employee.upload("/media", build_jpeg(), client_id=client_id)
+
+    assert employee.get(f"/media/{key}").status_code == 200
+
+
+@pytest.mark.parametrize(
+    ("header", "value", "expected_status"),
+    [("Range", "bytes=0-9", 206), ("If-None-Match", "*", 304), ("Range", "bytes=99999-", 416)],
+)
+def test_photo_download_can_be_partial_or_conditional(employee, header, value, expected_status):
+    employee.headers[header] = value
+
+    assert upload_and_download(employee, build_jpeg()).status_code == expected_status
 
 
 def test_another_users_upload_cannot_be_attached(employee, colleague, held_tool):

@@ -5,11 +5,13 @@ from pegboard.schemas.events import EventFilter
 from pegboard.schemas.exports import EventExportQuery, ExportFormat, ExportQuery, ExportRowCounts
 from pegboard.services.exports import files, row_counts, tables
 from pegboard.web.authentication import Access, get_acting_user
+from pegboard.web.downloads import Download
 from pegboard.web.endpoint import define_endpoint
 
 blueprint = Blueprint("exports", __name__)
 
 _XLSX_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
+_SPREADSHEET = Download(["text/csv", _XLSX_TYPE])
 
 
 @blueprint.get("/exports/counts")
@@ -20,7 +22,7 @@ def count_export_rows(query: EventFilter) -> ExportRowCounts:
 
 
 @blueprint.get("/exports/tools")
-@define_endpoint(Access.ADMIN, None)
+@define_endpoint(Access.ADMIN, _SPREADSHEET)
 def export_tools(query: ExportQuery) -> Response:
     """Download every tool, by tag, in columns that the import recognises."""
     session, acting_user = get_session(), get_acting_user()
@@ -29,7 +31,7 @@ def export_tools(query: ExportQuery) -> Response:
 
 
 @blueprint.get("/exports/events")
-@define_endpoint(Access.ADMIN, None)
+@define_endpoint(Access.ADMIN, _SPREADSHEET)
 def export_events(query: EventExportQuery) -> Response:
     """Download the events that match the filter, newest first."""
     session, acting_user = get_session(), get_acting_user()
@@ -39,7 +41,7 @@ def export_events(query: EventExportQuery) -> Response:
 
 
 @blueprint.get("/exports/tickets")
-@define_endpoint(Access.ADMIN, None)
+@define_endpoint(Access.ADMIN, _SPREADSHEET)
 def export_tickets(query: ExportQuery) -> Response:
     """Download every ticket, newest first."""
     session, acting_user = get_session(), get_acting_user()

@@ -7,6 +7,7 @@ from pegboard.schemas.labels import BindLabelsRequest, BindLabelsResponse, Label
 from pegboard.services.cpu_jobs import run_cpu_job
 from pegboard.services.labels import pdf, tool_labels
 from pegboard.web.authentication import Access, get_acting_user
+from pegboard.web.downloads import Download
 from pegboard.web.endpoint import define_endpoint
 from pegboard.web.writes import execute_write
 
@@ -21,7 +22,7 @@ def bind_labels(json: BindLabelsRequest) -> str:
 
 
 @blueprint.post("/labels/pdf")
-@define_endpoint(Access.ADMIN, None)
+@define_endpoint(Access.ADMIN, Download(["application/pdf"]))
 def render_labels(json: LabelPdfRequest) -> Response:
     """Download labels as a PDF; writes nothing. Conflicts: tool_unlabelled."""
     with get_session() as session:

@@ -2,11 +2,11 @@ from http import HTTPStatus
 
 from flask import Blueprint, Response, send_file
 
-from pegboard.errors import DomainError
 from pegboard.extensions import get_session, get_settings
 from pegboard.schemas.media import PhotoQuery, UploadPhotoRequest, UploadPhotoResponse
 from pegboard.services import photo_files, photos
 from pegboard.web.authentication import Access, get_acting_user
+from pegboard.web.downloads import Download
 from pegboard.web.endpoint import define_endpoint
 from pegboard.web.writes import execute_write
 
@@ -17,21 +17,18 @@ blueprint = Blueprint("media", __name__)
 @define_endpoint(Access.MEMBER, UploadPhotoResponse, HTTPStatus.CREATED)
 def upload_photo(form: UploadPhotoRequest) -> str:
     """Store a JPEG and return the key by which a later write attaches it."""
-    media_directory = get_settings().media_directory
-    key = photo_files.store_photo(media_directory, form.file)
-    try:
-        response_json = execute_write(form, lambda write: photos.register_photo(write, key))
-    except DomainError:
-        photo_files.delete_photo(media_directory, key)
-        raise
-    is_replay = UploadPhotoResponse.model_validate_json(response_json).key != key
-    if is_replay:
-        photo_files.delete_photo(media_directory, key)
+    jpegs = photo_files.convert_photo(form.file)
+    # The row is committed first, so that no failure leaves a file that would never expire.
+    response_json = execute_write(form, photos.register_photo)
+    key = UploadPhotoResponse.model_validate_json(response_json).key
+    # A replay stores the files again, unless the photo has expired since.
+    if photos.is_registered(get_session(), key):
+        photo_files.store_photo(get_settings().media_directory, key, jpegs)
     return response_json
 
 
 @blueprint.get("/media/<key>")
-@define_endpoint(Access.MEMBER, None)
+@define_endpoint(Access.MEMBER, Download(["image/jpeg"], is_conditional=True))
 def get_photo(key: str, query: PhotoQuery) -> Response:
     """Download a photo as JPEG."""
     path = photo_files.get_existing_photo_path(get_settings().media_directory, key, query.size)

@@ -1,6 +1,6 @@
 from datetime import UTC, datetime, timedelta
 
-from sqlalchemy import case
+from sqlalchemy import case, delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -31,3 +31,8 @@ def count_request(session: Session, ip_address: str, hourly_limit: int) -> None:
     session.commit()
     if request_count > hourly_limit:
         raise RateLimitedError("Too many sign-in requests from this network", window_ends_at - now)
+
+
+def delete_expired_request_counts(session: Session, now: datetime) -> None:
+    session.execute(delete(AuthRequestCount).where(AuthRequestCount.window_ends_at <= now))
+    session.commit()

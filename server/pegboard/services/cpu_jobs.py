@@ -1,4 +1,5 @@
 from collections.abc import Callable
+from contextvars import copy_context
 from threading import Lock
 from typing import TypeVar
 
@@ -13,6 +14,12 @@ _job_lock = Lock()
 
 
 def run_cpu_job(job: Callable[[], ResultT]) -> ResultT:
+    """Run a long job by `run_in_thread`, after this worker's earlier ones."""
+    with _job_lock:
+        return run_in_thread(job)
+
+
+def run_in_thread(job: Callable[[], ResultT]) -> ResultT:
     """Run `job` on a native thread, so that the event loop goes on serving requests and sockets.
 
     `job` must not use the database. The caller may wait for other jobs, so it holds no transaction.
@@ -25,8 +32,9 @@ def run_cpu_job(job: Callable[[], ResultT]) -> ResultT:
         except DomainError as error:
             return error
 
-    with _job_lock:
-        outcome = get_hub().threadpool.apply(capture_refusal)
+    # The context gives the job's log lines their request id.
+    context = copy_context()
+    outcome = get_hub().threadpool.apply(lambda: context.run(capture_refusal))
     if isinstance(outcome, DomainError):
         raise outcome
     return outcome

@@ -4,8 +4,10 @@ import logging
 import math
 import os
 import secrets
+from contextlib import suppress
 from io import BytesIO
 from pathlib import Path
+from threading import Lock
 
 from PIL import Image, ImageOps
 from werkzeug.utils import secure_filename
@@ -17,6 +19,7 @@ from pegboard.errors import (
     ServiceUnavailableError,
 )
 from pegboard.schemas.media import PhotoSize
+from pegboard.services.cpu_jobs import run_in_thread
 
 logger = logging.getLogger(__name__)
 
@@ -25,21 +28,25 @@ _MAX_MEGAPIXELS = 50
 _JPEG_QUALITY = 80
 # In descending order, since each size is scaled from the one before.
 _LONG_SIDES: dict[PhotoSize, int] = {"full": 1600, "thumbnail": 320}
+# Decoding one photo at a time bounds a worker's memory.
+_conversion_lock = Lock()
+
+JpegsBySize = dict[PhotoSize, bytes]
 
 
-def store_photo(media_directory: Path, content: bytes) -> str:
-    """Store a JPEG upright, scaled down and without metadata, in each size; return its key."""
-    image = _decode_jpeg(content)
-    key = secrets.token_hex(_KEY_LENGTH // 2)
-    try:
-        for size, long_side in _LONG_SIDES.items():
-            image.thumbnail((long_side, long_side))
-            _save_atomically(image, _get_photo_path(media_directory, key, size))
-    except OSError as error:
-        logger.exception("Cannot write to MEDIA_DIRECTORY")
-        delete_photo(media_directory, key)
-        raise ServiceUnavailableError("The server can't store photos right now") from error
-    return key
+def generate_key() -> str:
+    return secrets.token_hex(_KEY_LENGTH // 2)
+
+
+def convert_photo(content: bytes) -> JpegsBySize:
+    """Return an uploaded JPEG upright, scaled down and without metadata, in each size."""
+    with _conversion_lock:
+        return run_in_thread(lambda: _encode_sizes(_decode_jpeg(content)))
+
+
+def store_photo(media_directory: Path, key: str, jpegs: JpegsBySize) -> None:
+    contents = {_get_photo_path(media_directory, key, size): jpeg for size, jpeg in jpegs.items()}
+    run_in_thread(lambda: _write_atomically(contents))
 
 
 def delete_photo(media_directory: Path, key: str) -> None:
@@ -83,12 +90,40 @@ def _load_upright_pixels(image: Image.Image) -> Image.Image:
     return upright_image
 
 
-def _save_atomically(image: Image.Image, path: Path) -> None:
-    path.parent.mkdir(parents=True, exist_ok=True)
-    temporary_path = path.with_suffix(".tmp")
-    with temporary_path.open("wb") as file:
-        image.save(file, "JPEG", quality=_JPEG_QUALITY)
-        file.flush()
-        # The phone deletes its copy once the write is acknowledged.
-        os.fsync(file.fileno())
-    temporary_path.replace(path)
+def _encode_sizes(image: Image.Image) -> JpegsBySize:
+    jpegs = {}
+    for size, long_side in _LONG_SIDES.items():
+        image.thumbnail((long_side, long_side))
+        output = BytesIO()
+        image.save(output, "JPEG", quality=_JPEG_QUALITY)
+        jpegs[size] = output.getvalue()
+    return jpegs
+
+
+def _write_atomically(contents: dict[Path, bytes]) -> None:
+    # Unique names, because a request and its replay can write the same photo at once.
+    temporary_paths = {path: path.with_suffix(f".{secrets.token_hex(4)}.tmp") for path in contents}
+    try:
+        for path, temporary_path in temporary_paths.items():
+            path.parent.mkdir(parents=True, exist_ok=True)
+            temporary_path.write_bytes(contents[path])
+            _flush_to_disk(temporary_path)
+        for path, temporary_path in temporary_paths.items():
+            temporary_path.replace(path)
+            _flush_to_disk(path.parent)
+    except OSError as error:
+        logger.exception("Cannot write to MEDIA_DIRECTORY")
+        for temporary_path in temporary_paths.values():
+            # What cannot be deleted now is deleted when the photo expires.
+            with suppress(OSError):
+                temporary_path.unlink()
+        raise ServiceUnavailableError("The server can't store photos right now") from error
+
+
+def _flush_to_disk(path: Path) -> None:
+    """Make a file or directory survive a power cut, since the phone then deletes its copy."""
+    descriptor = os.open(path, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)

@@ -1,17 +1,25 @@
-"""Who may attach and see an uploaded photo."""
+"""Who may attach and see an uploaded photo, and for how long."""
 
 from collections.abc import Sequence
+from datetime import datetime, timedelta
+from pathlib import Path
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, and_, delete, select
 from sqlalchemy.orm import Session
 
 from pegboard.errors import BadRequestError, ErrorCode, NotFoundError
 from pegboard.models import Photo
 from pegboard.schemas.media import UploadPhotoResponse
+from pegboard.services import photo_files
 from pegboard.services.context import ActingUser, WriteContext
 
+_UNATTACHED_LIFETIME = timedelta(days=30)
+# Outlasts a write that attaches a photo just before it expires.
+_DELETION_DELAY = timedelta(hours=1)
 
-def register_photo(write: WriteContext, key: str) -> UploadPhotoResponse:
+
+def register_photo(write: WriteContext) -> UploadPhotoResponse:
+    key = photo_files.generate_key()
     write.session.add(
         Photo(key=key, org_id=write.user.org_id, uploader_id=write.user.id, created_at=write.now)
     )
@@ -19,12 +27,19 @@ def register_photo(write: WriteContext, key: str) -> UploadPhotoResponse:
     return UploadPhotoResponse(key=key)
 
 
+def is_registered(session: Session, key: str) -> bool:
+    with session.begin():
+        return session.get(Photo, key) is not None
+
+
 def attach_photos(write: WriteContext, keys: list[str]) -> Sequence[Photo]:
     """Keep the acting user's uploads from expiring. This alone does not share them."""
     if not keys:
         return []
     photos = write.session.scalars(
-        select(Photo).where(Photo.key.in_(keys), Photo.uploader_id == write.user.id)
+        select(Photo).where(
+            Photo.key.in_(keys), Photo.uploader_id == write.user.id, ~_match_expired(write.now)
+        )
     ).all()
     if len(photos) != len(keys):
         raise BadRequestError(ErrorCode.PHOTO_UNAVAILABLE, "A photo has to be uploaded again")
@@ -54,3 +69,16 @@ def require_visible_photo(session: Session, acting_user: ActingUser, key: str) -
         raise NotFoundError("Photo")
     if not (photo.is_shared or photo.uploader_id == acting_user.id or acting_user.is_admin):
         raise NotFoundError("Photo")
+
+
+def delete_expired_photos(session: Session, media_directory: Path, now: datetime) -> None:
+    """Delete each photo's files before its row, so that the next run resumes an interrupted one."""
+    statement = select(Photo.key).where(_match_expired(now - _DELETION_DELAY))
+    for key in session.scalars(statement).all():
+        photo_files.delete_photo(media_directory, key)
+        session.execute(delete(Photo).filter_by(key=key))
+        session.commit()
+
+
+def _match_expired(time: datetime) -> ColumnElement[bool]:
+    return and_(Photo.attached_at.is_(None), Photo.created_at < time - _UNATTACHED_LIFETIME)

@@ -70,6 +70,12 @@ def unlock_email(session: Session, email: str) -> None:
     session.commit()
 
 
+def delete_expired_sign_in_states(session: Session, now: datetime) -> None:
+    """Delete each state that is older than the longest of its limits."""
+    session.execute(delete(SignInState).where(SignInState.updated_at < now - _FAILURE_WINDOW))
+    session.commit()
+
+
 def _lock_state(session: Session, email: str, now: datetime) -> SignInState:
     """Take the row lock that serialises attempts, and refuse an address that is locked out."""
     state = session.scalars(

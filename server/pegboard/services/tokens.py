@@ -13,7 +13,7 @@ from pegboard.errors import UnauthenticatedError, UserDeactivatedError
 from pegboard.models import AuthToken, SocketConnection, User
 from pegboard.services.context import ActingUser
 
-TOKEN_IDLE_LIFETIME = timedelta(days=90)
+_TOKEN_IDLE_LIFETIME = timedelta(days=90)
 # last_used_at is written at most this often, so that most reads write nothing.
 _LAST_USED_RESOLUTION = timedelta(hours=1)
 
@@ -53,7 +53,7 @@ def authenticate_token(session: Session, token: str) -> Identity:
     token_hash = _hash_token(token)
     now = datetime.now(UTC)
     row = session.connection().execute(_SELECT_IDENTITY, {"token_hash": token_hash}).one_or_none()
-    if row is None or now - row.last_used_at > TOKEN_IDLE_LIFETIME:
+    if row is None or now - row.last_used_at > _TOKEN_IDLE_LIFETIME:
         raise UnauthenticatedError
     if row.active is False:
         raise UserDeactivatedError
@@ -76,6 +76,11 @@ def revoke_tokens_of_email(session: Session, email: str) -> None:
 def revoke_all_tokens(session: Session) -> Sequence[str]:
     """Delete every token, and return the ids of all sockets."""
     return _revoke_tokens(session, true())
+
+
+def delete_expired_tokens(session: Session, now: datetime) -> None:
+    session.execute(delete(AuthToken).where(AuthToken.last_used_at < now - _TOKEN_IDLE_LIFETIME))
+    session.commit()
 
 
 def register_socket(session: Session, identity: Identity, socket_id: str) -> None:

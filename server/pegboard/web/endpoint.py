@@ -9,6 +9,7 @@ from pydantic import BaseModel
 
 from pegboard.schemas.errors import ErrorResponse
 from pegboard.web.authentication import Access, authorise_request
+from pegboard.web.downloads import Download, DownloadResponses
 from pegboard.web.spec import api_spec
 
 # A view returns a model, JSON text, a finished response such as a file, or nothing.
@@ -17,7 +18,7 @@ View = Callable[..., BaseModel | str | Response | None]
 
 def define_endpoint(
     access: Access,
-    response_model: type[BaseModel] | None,
+    response_model: type[BaseModel] | Download | None,
     status: HTTPStatus = HTTPStatus.OK,
 ) -> Callable[[View], Callable[..., Response]]:
     """Authorise the caller, validate the request, and describe the view in OpenAPI.
@@ -28,8 +29,13 @@ def define_endpoint(
     def decorate_view(view: View) -> Callable[..., Response]:
         tag = view.__module__.rpartition(".")[2]
         models = {f"HTTP_{code}": ErrorResponse for code in _list_error_statuses(view, access, tag)}
+        responses = (
+            DownloadResponses(response_model, models)
+            if isinstance(response_model, Download)
+            else spectree.Response(**{f"HTTP_{status}": response_model}, **models)
+        )
         validated_view: View = api_spec.validate(
-            resp=spectree.Response(**{f"HTTP_{status}": response_model}, **models),
+            resp=responses,
             tags=[tag],
             security=None if access is Access.PUBLIC else {"bearer": []},
         )(view)

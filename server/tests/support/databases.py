@@ -36,7 +36,7 @@ def _render_url(server_url, database_name):
 
 
 def _execute_on_server(server_url, statement):
-    engine = create_database_engine(_render_url(server_url, "postgres"))
+    engine = create_database_engine(_render_url(server_url, "postgres"), has_timeouts=False)
     with engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
         connection.execute(text(statement))
     engine.dispose()
