@@ -32,7 +32,7 @@ function confirmDiscard(item: QueueItem): Promise<boolean> {
     icon: 'trash',
     title: 'Discard this for good?',
     message: describeDiscard(item),
-    confirmLabel: 'Discard',
+    confirmLabel: 'Discard it',
     cancelLabel: 'Keep it',
     isDestructive: true,
   });

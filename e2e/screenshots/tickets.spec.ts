@@ -1,0 +1,107 @@
+import { expect, test } from '../support/screenshot-fixtures';
+
+const TICKET_LIST_URL = /\/tickets\?/;
+
+test('tickets: an admin lists, opens and resolves', async ({ demo, openPhone, captureScreen }) => {
+  const phone = await openPhone(demo.admin, { path: '/tickets' });
+  const { page } = phone;
+  await expect(page.getByText('Damaged cord')).toBeVisible();
+  await captureScreen('tickets');
+
+  await page.getByRole('button', { name: 'Damaged cord' }).click();
+  await expect(page.getByText('reported this')).toBeVisible();
+  await captureScreen('ticket-open');
+
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await page.getByRole('radio', { name: 'In progress' }).click();
+  await page.getByRole('button', { name: 'Sparks from the motor' }).click();
+  await page.getByRole('button', { name: 'Send comment' }).scrollIntoViewIfNeeded();
+  await captureScreen('ticket-comments');
+
+  await page.getByRole('button', { name: 'Resolve ticket' }).click();
+  await page.getByRole('radio', { name: 'Good' }).click();
+  await page.getByLabel('Resolution note').fill('Fitted new brushes.');
+  await captureScreen('ticket-resolve');
+});
+
+test('tickets: an employee follows their reports', async ({ demo, openPhone, captureScreen }) => {
+  const phone = await openPhone(demo.employee, { path: '/tickets' });
+  const { page } = phone;
+  await expect(page.getByText('Blade clamp sticks')).toBeVisible();
+  await captureScreen('tickets-employee');
+
+  await page.getByRole('button', { name: "Won't start" }).click();
+  await expect(page.getByText('closed this')).toBeVisible();
+  await captureScreen('ticket-closed');
+
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await phone.goOffline();
+  await page.getByRole('button', { name: 'Dust port is cracked' }).click();
+  await expect(page.getByText("You're offline")).toBeVisible();
+  await captureScreen('ticket-offline');
+});
+
+test('tickets: empty, then the longest text', async ({
+  organisation,
+  openPhone,
+  captureScreen,
+}) => {
+  const { page } = await openPhone(organisation.admin, { path: '/tickets' });
+  await expect(page.getByText('No open tickets')).toBeVisible();
+  await captureScreen('tickets-empty');
+
+  const colleague = await organisation.addMember(
+    'Maximiliana Wolfeschlegelsteinhausen-Featherstonehaugh de la Santísima Trinidad',
+    'admin',
+  );
+  const tool = await colleague.createTool({
+    name: 'Cordless Brushless Rotary Hammer with Dust Extraction System',
+    asset_tag: 'WAREHOUSE-NORTH-POWER-TOOLS-000000001234',
+  });
+  const ticket = await colleague.reportProblem(tool, {
+    title: 'The chuck slips under load and the dust extraction hose has split along its seam',
+    description: 'It started this morning on the third floor. '.repeat(22),
+  });
+  await colleague.patch(`/tickets/${ticket.id}`, { assignee_id: colleague.user.id });
+  await expect(page.getByText(ticket.title)).toBeVisible();
+  await captureScreen('tickets-long-text');
+
+  await page.getByRole('button', { name: ticket.title }).click();
+  await expect(page.getByText('reported this')).toBeVisible();
+  await captureScreen('ticket-long-text');
+});
+
+test('tickets: loading, then offline with none cached', async ({
+  demo,
+  openPhone,
+  captureScreen,
+}) => {
+  const phone = await openPhone(demo.admin, {
+    path: '/tickets',
+    beforeStart: (page) => page.route(/\/tickets\?status=open/, () => undefined),
+  });
+  await expect(phone.page.getByRole('progressbar')).toBeVisible();
+  await captureScreen('tickets-loading');
+
+  await phone.goOffline();
+  await phone.page.getByRole('radio', { name: 'Resolved' }).click();
+  await expect(phone.page.getByText("You're offline")).toBeVisible();
+  await captureScreen('tickets-offline');
+});
+
+test('tickets: server error', async ({ demo, openPhone, captureScreen }) => {
+  const json = { code: 'internal_error', message: '' };
+  const { page } = await openPhone(demo.admin, {
+    path: '/tickets',
+    beforeStart: (page) =>
+      page.route(TICKET_LIST_URL, (route) => route.fulfill({ status: 500, json })),
+  });
+  await expect(page.getByText("Couldn't load the tickets")).toBeVisible();
+  await captureScreen('tickets-error');
+});
+
+test('tickets: not found', async ({ demo, openPhone, captureScreen }) => {
+  const { page } = await openPhone(demo.employee, { path: `/tickets/${crypto.randomUUID()}` });
+  await expect(page.getByText("Can't find this ticket")).toBeVisible();
+  await captureScreen('ticket-not-found');
+});
