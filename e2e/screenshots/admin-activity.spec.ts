@@ -1,0 +1,26 @@
+import { expect, test } from '../support/screenshot-fixtures';
+
+test('activity', async ({ demo, openPhone, captureScreen }) => {
+  const { page } = await openPhone(demo.admin, { path: '/admin/activity' });
+  await expect(page.getByText(/ checked in$/).first()).toBeAttached();
+  await captureScreen('activity');
+
+  await page.getByRole('button', { name: /^Tool filter/ }).click();
+  await captureScreen('activity-tool-picker');
+
+  await page.getByRole('dialog').getByRole('button', { name: /G-04/ }).click();
+  await page.getByRole('button', { name: /^Person filter/ }).click();
+  await captureScreen('activity-user-picker');
+});
+
+test('activity, filtered', async ({ demo, openPhone, captureScreen }) => {
+  const { page } = await openPhone(demo.admin, { path: '/admin/activity' });
+  await page.getByRole('button', { name: /^Person filter/ }).click();
+  await page.getByRole('dialog').getByRole('button', { name: /^Owen/ }).click();
+  await page.getByRole('button', { name: /^Date filter/ }).click();
+  await captureScreen('activity-dates');
+
+  await page.getByRole('button', { name: 'Yesterday', exact: true }).click();
+  await expect(page.getByText('No matching activity')).toBeVisible();
+  await captureScreen('activity-no-matches');
+});

@@ -1,0 +1,37 @@
+import { expect, test } from '../support/screenshot-fixtures';
+
+test('tool form, new tool', async ({ demo, openPhone, captureScreen }) => {
+  const phone = await openPhone(demo.admin, { path: '/admin/tools/new' });
+  const { page } = phone;
+  const saveButton = page.getByRole('button', { name: 'Save', exact: true });
+  await expect(page.getByRole('button', { name: 'Saws', exact: true })).toBeAttached();
+  await captureScreen('tool-form');
+
+  await page.getByRole('textbox', { name: 'Name' }).fill('Hammer Drill');
+  await page.getByLabel('Asset tag').fill('d-01');
+  await page.getByLabel('QR label').fill('NE-D-01');
+  await saveButton.click();
+  await expect(page.getByText(/is already used by/)).toBeVisible();
+  await captureScreen('tool-form-field-error');
+
+  await page.getByLabel('Asset tag').fill('D-99');
+  await saveButton.click();
+  await expect(page.getByText('Label already in use')).toBeVisible();
+  await captureScreen('tool-form-move-label');
+
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await phone.goOffline();
+  await saveButton.click();
+  await expect(page.getByText(/Can't reach the server/)).toBeVisible();
+  await captureScreen('tool-form-offline');
+});
+
+test('tool form, existing tool', async ({ demo, openPhone, captureScreen }) => {
+  const tool = await demo.admin.findTool('D-03');
+  const { page } = await openPhone(demo.admin, { path: `/admin/tools/${tool.id}` });
+  await expect(page.getByLabel('Asset tag')).toHaveValue('D-03');
+  await captureScreen('tool-form-edit');
+
+  await page.getByRole('button', { name: 'Retire this tool' }).scrollIntoViewIfNeeded();
+  await captureScreen('tool-form-edit-end');
+});
