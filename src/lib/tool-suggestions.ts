@@ -1,7 +1,10 @@
 import type { Tool } from '@/api/generated';
 
+import { createTextMatcher, foldText } from './search-text';
+
 export type SuggestedAttribute = 'category' | 'location';
 
+const MAX_SUGGESTION_COUNT = 10;
 const LAST_NUMBER_PATTERN = /\d+(?=\D*$)/;
 
 function incrementTag(tag: string): string {
@@ -25,4 +28,13 @@ export function listUsedValues(tools: readonly Tool[], attribute: SuggestedAttri
     if (value) counts.set(value, (counts.get(value) ?? 0) + 1);
   }
   return [...counts].sort(([, left], [, right]) => right - left).map(([value]) => value);
+}
+
+/** The values that match `text`. Once `text` is a whole value, the alternatives show again. */
+export function selectSuggestions(usedValues: readonly string[], text: string): string[] {
+  const matchesText = createTextMatcher(text);
+  const suggestions = usedValues.includes(text)
+    ? usedValues
+    : usedValues.filter((value) => matchesText(foldText(value)));
+  return suggestions.slice(0, MAX_SUGGESTION_COUNT);
 }

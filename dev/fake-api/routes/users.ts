@@ -19,7 +19,7 @@ function checkUserGuards(database: FakeDatabase, changedUser: Schema.User): void
   }
   const users = database.users.map((user) => (user.id === changedUser.id ? changedUser : user));
   if (!users.some((user) => user.active && user.role === 'admin')) {
-    const message = 'You are the last administrator. Make someone else one first.';
+    const message = 'You are the last administrator. Add another admin first.';
     throw new Refusal(409, 'last_admin', message);
   }
 }

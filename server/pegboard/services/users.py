@@ -67,7 +67,7 @@ def _require_another_admin(write: WriteContext, user: User) -> None:
     )
     if other_admin_id is None:
         raise ConflictError(
-            ErrorCode.LAST_ADMIN, "You are the last administrator. Make someone else one first."
+            ErrorCode.LAST_ADMIN, "You are the last administrator. Add another admin first."
         )
 
 

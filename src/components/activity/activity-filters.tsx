@@ -50,15 +50,6 @@ export function ActivityFilters({ selection, onChange }: ActivityFiltersProps) {
         valueText={range && formatDayRange(range, now)}
         onPress={() => setOpenFilter('range')}
       />
-      {(tool || user || range) && (
-        <Button
-          label="Clear"
-          accessibilityLabel="Clear filters"
-          variant="plain"
-          size="regular"
-          onPress={() => onChange({})}
-        />
-      )}
       {openFilter && (
         <FilterSheet
           name={openFilter}
@@ -133,5 +124,5 @@ function FilterSheet({ name, selection, onChange, onClose }: FilterSheetProps) {
 }
 
 const styles = StyleSheet.create({
-  pills: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
 });

@@ -17,7 +17,6 @@ const SEGMENTS = [
 
 /** The share of tools in each status. Each entry of the legend opens its list. */
 export function AvailabilityCard({ counts }: { counts: ToolCounts }) {
-  const separator = useCompactLayout() ? '\n' : ' ';
   return (
     <LinearGradient
       colors={[FIXED_COLORS.brand, FIXED_COLORS.brandDarkest]}
@@ -42,16 +41,34 @@ export function AvailabilityCard({ counts }: { counts: ToolCounts }) {
         ))}
       </View>
       <View style={styles.legend}>
-        {SEGMENTS.map(({ status, label, color }) => (
-          <SpringPressable key={status} onPress={() => openToolList(status)} style={styles.entry}>
-            <View style={[styles.segment, { backgroundColor: color }]} />
-            <Text variant="caption" color="white">
-              {[formatNumber(counts[status]), label].join(separator)}
-            </Text>
-          </SpringPressable>
+        {SEGMENTS.map((segment) => (
+          <LegendEntry key={segment.status} {...segment} count={counts[segment.status]} />
         ))}
       </View>
     </LinearGradient>
+  );
+}
+
+type LegendEntryProps = (typeof SEGMENTS)[number] & { count: number };
+
+function LegendEntry({ status, label, color, count }: LegendEntryProps) {
+  const isCompact = useCompactLayout();
+  return (
+    <SpringPressable
+      aria-label={`${count} ${label}`}
+      onPress={() => openToolList(status)}
+      style={isCompact ? styles.stackedEntry : styles.entry}
+    >
+      <View style={styles.count}>
+        <View style={[styles.segment, { backgroundColor: color }]} />
+        <Text variant="captionStrong" color="white">
+          {formatNumber(count)}
+        </Text>
+      </View>
+      <Text variant="caption" color="white">
+        {label}
+      </Text>
+    </SpringPressable>
   );
 }
 
@@ -76,5 +93,12 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  entry: { minHeight: SIZE.touchTarget, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  entry: {
+    minHeight: SIZE.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+  },
+  stackedEntry: { paddingVertical: SPACING.md },
+  count: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

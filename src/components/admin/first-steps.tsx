@@ -31,21 +31,21 @@ const STEPS: Step[] = [
   {
     id: 'tools',
     title: 'Add your tools',
-    description: 'One by one, or from a spreadsheet',
+    description: 'One by one, or from a file',
     link: { label: 'Add a tool', href: '/admin/tools/new' },
     alternativeLink: { label: 'Import', href: '/admin/import' },
   },
   {
     id: 'labels',
     title: 'Bind labels',
-    description: 'Print QR labels, or scan your own',
+    description: 'Print or scan QR labels',
     link: { label: 'Print labels', href: '/admin/labels' },
     alternativeLink: { label: 'Scan labels', href: '/admin/bind-labels' },
   },
   {
     id: 'team',
     title: 'Invite your team',
-    description: 'They sign in with their email',
+    description: 'They sign in by email',
     link: { label: 'Invite people', href: '/admin/users/invite' },
   },
 ];
@@ -133,6 +133,6 @@ function PendingStep({ step, number, isNext }: { step: Step; number: number; isN
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.lg },
+  banner: { padding: SPACING.lg },
   buttons: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
 });

@@ -20,6 +20,7 @@ interface EventListProps {
   layout: EventLayout;
   emptyTitle?: string;
   emptyMessage?: string;
+  emptyAction?: { label: string; onPress: () => void };
 }
 
 /** A timeline that loads more as it scrolls. `children` scroll with it, above the first event. */
@@ -28,6 +29,7 @@ export function EventList({
   layout,
   emptyTitle = 'No history yet',
   emptyMessage = 'Check-outs, check-ins and reports will appear here.',
+  emptyAction,
   children,
 }: PropsWithChildren<EventListProps>) {
   const { mutateAsync: syncNow } = useSyncNow();
@@ -52,7 +54,12 @@ export function EventList({
       ListHeaderComponent={children ? <View style={styles.header}>{children}</View> : null}
       ListEmptyComponent={
         query.data ? (
-          <EmptyState icon="time-outline" title={emptyTitle} message={emptyMessage} />
+          <EmptyState
+            icon="time-outline"
+            title={emptyTitle}
+            message={emptyMessage}
+            action={emptyAction}
+          />
         ) : (
           <LoadFallback subject="the history" error={query.error} onRetry={query.refetch} />
         )

@@ -32,7 +32,7 @@ export function LabelField({ control }: { control: ToolFormControl }) {
       {/* No `maxLength`: a truncated value would be bound, and would never match its label. */}
       <TextField
         ref={ref}
-        label="QR label (optional)"
+        label="QR label"
         placeholder="Scan or type it"
         value={value}
         onChangeText={onChange}

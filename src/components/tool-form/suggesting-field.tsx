@@ -6,10 +6,7 @@ import { TextField } from '@/components/forms/text-field';
 import type { ToolFormControl } from '@/components/tool-form/use-tool-form';
 import { MAX_LENGTH } from '@/constants/limits';
 import { useTools } from '@/hooks/use-tools';
-import { createTextMatcher, foldText } from '@/lib/search-text';
-import { listUsedValues, type SuggestedAttribute } from '@/lib/tool-suggestions';
-
-const MAX_SUGGESTION_COUNT = 10;
+import { listUsedValues, selectSuggestions, type SuggestedAttribute } from '@/lib/tool-suggestions';
 
 interface SuggestingFieldProps extends TextInputProps {
   control: ToolFormControl;
@@ -24,8 +21,6 @@ export function SuggestingField({ control, name, ...fieldProps }: SuggestingFiel
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name });
-  const matchesText = createTextMatcher(value);
-  const suggestions = usedValues.filter((usedValue) => matchesText(foldText(usedValue)));
 
   return (
     <View style={styles.field}>
@@ -38,7 +33,7 @@ export function SuggestingField({ control, name, ...fieldProps }: SuggestingFiel
         maxLength={MAX_LENGTH.toolAttribute}
       />
       <SuggestionPills
-        suggestions={suggestions.slice(0, MAX_SUGGESTION_COUNT)}
+        suggestions={selectSuggestions(usedValues, value)}
         value={value}
         onSelect={onChange}
       />
@@ -46,6 +41,7 @@ export function SuggestingField({ control, name, ...fieldProps }: SuggestingFiel
   );
 }
 
+// A hook of its own, so that React Compiler does not recount the tools on each keystroke.
 function useUsedValues(attribute: SuggestedAttribute): string[] {
   return listUsedValues(useTools(), attribute);
 }

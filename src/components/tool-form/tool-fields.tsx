@@ -51,25 +51,28 @@ export function IdentityFields({ control, setFocus, isNew }: FieldGroupProps & {
 
 export function LendingFields({ control, setFocus }: FieldGroupProps) {
   return (
-    <Section title="Storage and loans (optional)">
+    <Section title="Storage and loans">
       <View style={styles.fields}>
         <SuggestingField
           control={control}
           name="category"
           label="Category"
+          placeholder="What kind of tool it is"
           {...getNextKeyProps(() => setFocus('location'))}
         />
         <SuggestingField
           control={control}
           name="location"
           label="Location"
+          placeholder="Where it's kept"
           {...getNextKeyProps(() => setFocus('default_due_days'))}
         />
         <FormTextField
           control={control}
           name="default_due_days"
           label="Default due period (days)"
-          hint="Leave empty for no due date."
+          placeholder="No due date"
+          hint="Counted from each check-out."
           inputMode="numeric"
         />
       </View>
@@ -79,7 +82,7 @@ export function LendingFields({ control, setFocus }: FieldGroupProps) {
 
 export function DetailFields({ control, setFocus }: FieldGroupProps) {
   return (
-    <Section title="Details (optional)">
+    <Section title="Details">
       <View style={styles.fields}>
         <FormTextField
           control={control}

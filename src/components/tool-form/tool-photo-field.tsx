@@ -19,7 +19,7 @@ export function ToolPhotoField({ control }: { control: ToolFormControl }) {
 
   return (
     <PhotoField
-      label="Photo (optional)"
+      label="Photo"
       hint="Show the whole tool"
       photos={photos}
       maxCount={1}

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useFormState, type Control } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { getErrorBody, getErrorMessage } from '@/api/errors';
 import type { Tool } from '@/api/generated';
@@ -54,7 +55,10 @@ export function useToolForm(values: ToolFormValues, tool: Tool | undefined) {
     names.forEach((name, index) =>
       setError(name, { message: fieldErrors[name] }, { shouldFocus: index === 0 }),
     );
-    if (names.length === 0) setError('root', { message: getErrorMessage(error) });
+    if (names.length > 0) return;
+    // The banner makes the footer too tall to share a small screen with the keyboard.
+    Keyboard.dismiss();
+    setError('root', { message: getErrorMessage(error) });
   }
 
   function closeForm() {

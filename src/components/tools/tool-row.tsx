@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import type { Tool } from '@/api/generated';
 import { ToolStatus } from '@/components/tools/tool-status';
 import { ToolTile } from '@/components/tools/tool-tile';
-import { Row } from '@/components/ui/row';
-import { useCompactLayout } from '@/hooks/use-compact-layout';
+import { StatusRow } from '@/components/ui/status-row';
 import { useNow } from '@/hooks/use-now';
 import { joinDetails } from '@/lib/text';
 import { getToolAppearance } from '@/lib/tool-display';
@@ -17,13 +16,11 @@ interface ToolStatusRowProps {
   onPress?: () => void;
 }
 
-/** A row that ends with the tool's status, or has it underneath where there is no room. */
 export function ToolStatusRow({ tool, ...rowProps }: ToolStatusRowProps) {
-  const isCompact = useCompactLayout();
   return (
-    <Row {...rowProps} trailing={isCompact ? null : <ToolStatus tool={tool} layout="trailing" />}>
-      {isCompact && <ToolStatus tool={tool} layout="inline" />}
-    </Row>
+    <StatusRow {...rowProps}>
+      <ToolStatus tool={tool} />
+    </StatusRow>
   );
 }
 

@@ -7,14 +7,14 @@ export const ROLES: Record<Role, Choice<Role>> = {
   employee: {
     value: 'employee',
     label: 'Employee',
-    description: 'Takes tools and reports problems',
+    description: 'Checks tools out and in',
     icon: 'person',
     tone: 'blue',
   },
   admin: {
     value: 'admin',
     label: 'Admin',
-    description: 'Also manages tools, users and repairs',
+    description: 'Also manages everything',
     icon: 'shield-checkmark',
     tone: 'blue',
   },

@@ -30,9 +30,9 @@ export default function AdminScreen() {
           />
         ) : (
           <>
-            <FirstSteps counts={counts} />
             {counts.active > 0 && <AvailabilityCard counts={counts} />}
             {counts.active > 0 && <AttentionCounts counts={counts} />}
+            <FirstSteps counts={counts} />
           </>
         )}
         <ManageLinks />

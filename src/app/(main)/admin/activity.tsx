@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { ActivityFilters, type ActivitySelection } from '@/components/activity/activity-filters';
 import { EventList } from '@/components/events/event-list';
+import { ExportEventsButton } from '@/components/exports/export-events-button';
 import { goBack } from '@/components/nav/go-back';
 import { Header } from '@/components/nav/header';
 import { OfflineNotice } from '@/components/status/offline-notice';
@@ -10,11 +11,6 @@ import { useEvents } from '@/hooks/use-events';
 import { useSession } from '@/hooks/use-session';
 import { getRangeBounds } from '@/lib/day-range';
 import type { EventFilter } from '@/lib/pending-rows';
-
-const NO_MATCHES_TEXT = {
-  emptyTitle: 'No matching activity',
-  emptyMessage: 'Try other dates, or clear a filter.',
-};
 
 export default function ActivityScreen() {
   const { organisation } = useSession();
@@ -27,10 +23,20 @@ export default function ActivityScreen() {
   };
   const query = useEvents(filter);
   const isFiltered = Object.values(filter).some(Boolean);
+  const noMatchesProps = {
+    emptyTitle: 'No matching activity',
+    emptyMessage: 'Try another tool, person or date.',
+    emptyAction: { label: 'Clear filters', onPress: () => setSelection({}) },
+  };
 
   return (
     <Screen>
-      <Header title="Activity" subtitle={organisation.name} onBack={goBack} />
+      <Header
+        title="Activity"
+        subtitle={organisation.name}
+        onBack={goBack}
+        action={<ExportEventsButton filter={filter} />}
+      />
       <OfflineNotice updatedAt={query.dataUpdatedAt} />
       <ScreenToolbar>
         <ActivityFilters selection={selection} onChange={setSelection} />
@@ -40,7 +46,7 @@ export default function ActivityScreen() {
         key={JSON.stringify(filter)}
         query={query}
         layout="log"
-        {...(isFiltered && NO_MATCHES_TEXT)}
+        {...(isFiltered && noMatchesProps)}
       />
     </Screen>
   );
