@@ -49,7 +49,10 @@ test('ten tools checked out offline sync on reconnecting', async ({ organisation
   await expect.poll(() => countHeldTools(luis)).toBe(10);
 });
 
-test('a batch of three with one held gives two check-outs and one explanation', async ({ organisation, openPhone }) => {
+test('a batch of three with one held gives two check-outs and one explanation', async ({
+  organisation,
+  openPhone,
+}) => {
   const tools = await createTools(organisation.admin, 3);
   await organisation.admin.checkOut(tools[1]!);
   const luis = await organisation.addMember('Luis Ortega');
@@ -65,7 +68,10 @@ test('a batch of three with one held gives two check-outs and one explanation', 
   await expect.poll(() => countHeldTools(luis)).toBe(2);
 });
 
-test('Return all checks in a good and a faulty tool from a scanned batch', async ({ organisation, openPhone }) => {
+test('Return all checks in a good and a faulty tool from a scanned batch', async ({
+  organisation,
+  openPhone,
+}) => {
   const tools = await createTools(organisation.admin, 2);
   const luis = await organisation.addMember('Luis Ortega');
   await Promise.all(tools.map((tool) => luis.checkOut(tool)));

@@ -1,7 +1,10 @@
 import { confirmCheckOut } from './support/field-steps';
 import { expect, test } from './support/fixtures';
 
-test('a label still in view after its check-out does not open check-in', async ({ organisation, openPhone }) => {
+test('a label still in view after its check-out does not open check-in', async ({
+  organisation,
+  openPhone,
+}) => {
   const drill = await organisation.admin.createTool();
   const phone = await openPhone(organisation.admin, { path: '/scan' });
   await phone.showLabel(drill);
@@ -12,7 +15,10 @@ test('a label still in view after its check-out does not open check-in', async (
   await expect(phone.page).toHaveURL(/\/scan$/);
 });
 
-test('an unknown label that an admin binds then opens its tool', async ({ organisation, openPhone }) => {
+test('an unknown label that an admin binds then opens its tool', async ({
+  organisation,
+  openPhone,
+}) => {
   await organisation.admin.createTool({ qr_value: null });
   const phone = await openPhone(organisation.admin, { path: '/scan' });
   const { page } = phone;
@@ -25,7 +31,10 @@ test('an unknown label that an admin binds then opens its tool', async ({ organi
   await expect(page.getByRole('heading', { name: 'Check out Impact Drill' })).toBeVisible();
 });
 
-test('an unknown label reaches the new tool form unchanged', async ({ organisation, openPhone }) => {
+test('an unknown label reaches the new tool form unchanged', async ({
+  organisation,
+  openPhone,
+}) => {
   const qrValue = 'https://tags.example/a%20b?id=1&kind=2#top';
   const phone = await openPhone(organisation.admin, { path: '/scan' });
   const { page } = phone;

@@ -24,6 +24,16 @@ test('scan: camera permission', async ({ demo, openPhone, captureScreen }) => {
   await captureScreen('scan-camera-denied');
 });
 
+test('scan: camera error', async ({ demo, openPhone, captureScreen }) => {
+  const phone = await openPhone(demo.employee);
+  await phone.page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('Camera in use'));
+  });
+  await phone.openTab('Scan');
+  await expect(phone.page.getByText("The camera didn't start")).toBeVisible();
+  await captureScreen('scan-camera-error');
+});
+
 test('scan: unknown label', async ({ demo, openPhone, captureScreen }) => {
   const phone = await openPhone(demo.admin, { path: '/scan' });
   await phone.showLabel('LABEL-004217');

@@ -66,6 +66,10 @@ export class ScanFilter {
     }
   }
 
+  clearCodes(): void {
+    this.expiryTimes.clear();
+  }
+
   private admitCode(position: CodePosition, now: number): boolean {
     if (now < this.frameLockedUntil) return false;
     if (position !== 'outside') return true;

@@ -2,8 +2,20 @@ import { screen } from '@testing-library/react-native';
 
 import type { CurrentUser, Tool } from '@/api/generated';
 
-import { checkOutOnServer, failStorageWrites, pressRepeatedly, scanLabel } from '../support/field-steps';
-import { advanceTime, createTestApp, fillField, pressButton, pressControl, type TestApp } from '../support/render-app';
+import {
+  checkOutOnServer,
+  failStorageWrites,
+  pressRepeatedly,
+  scanLabel,
+} from '../support/field-steps';
+import {
+  advanceTime,
+  createTestApp,
+  fillField,
+  pressButton,
+  pressControl,
+  type TestApp,
+} from '../support/render-app';
 
 let app: TestApp;
 let admin: CurrentUser;
@@ -105,7 +117,7 @@ it('accounts for a tool that someone else took after it was scanned', async () =
   await pressButton('Check out 2 tools as Good');
 
   expect(screen.getByText('1 of 2 checked out')).toBeOnTheScreen();
-  expect(screen.getByText('Already checked out by Dana Reyes')).toBeOnTheScreen();
+  expect(screen.getByText('M-03 · Already checked out by Dana Reyes')).toBeOnTheScreen();
 });
 
 it('corrects a pending result that the server later refuses', async () => {

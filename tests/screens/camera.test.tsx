@@ -19,24 +19,30 @@ function setForeground(isForeground: boolean) {
   return act(async () => app.services.foreground.emit(isForeground));
 }
 
-it.each(['undetermined', 'denied'] as const)('starts once a permission that was %s is granted', async (permission) => {
-  camera.permission = permission;
-  await openScan();
-  expect(camera.previews.size).toBe(0);
+it.each(['undetermined', 'denied'] as const)(
+  'starts once a permission that was %s is granted',
+  async (permission) => {
+    camera.permission = permission;
+    await openScan();
+    expect(camera.previews.size).toBe(0);
 
-  await pressButton('Allow camera');
+    await pressButton('Allow camera');
 
-  expect(camera.previews.size).toBe(1);
-});
+    expect(camera.previews.size).toBe(1);
+  },
+);
 
-it.each(['denied', 'blocked'] as const)('leads to Settings while the permission is %s', async (permission) => {
-  camera.permission = permission;
-  await openScan();
+it.each(['denied', 'blocked'] as const)(
+  'leads to Settings while the permission is %s',
+  async (permission) => {
+    camera.permission = permission;
+    await openScan();
 
-  await pressButton('Open Settings');
+    await pressButton('Open Settings');
 
-  expect(app.services.openSettings).toHaveBeenCalledTimes(1);
-});
+    expect(app.services.openSettings).toHaveBeenCalledTimes(1);
+  },
+);
 
 it('starts when the user returns from granting the permission in Settings', async () => {
   camera.permission = 'blocked';

@@ -2,8 +2,21 @@ import { screen } from '@testing-library/react-native';
 
 import type { CurrentUser, Tool } from '@/api/generated';
 
-import { addPhoto, checkOutOnServer, deliverServerChanges, failStorageWrites, pressRepeatedly } from '../support/field-steps';
-import { advanceTime, createTestApp, fillField, pressButton, pressControl, type TestApp } from '../support/render-app';
+import {
+  addPhoto,
+  checkOutOnServer,
+  deliverServerChanges,
+  failStorageWrites,
+  pressRepeatedly,
+} from '../support/field-steps';
+import {
+  advanceTime,
+  createTestApp,
+  fillField,
+  pressButton,
+  pressControl,
+  type TestApp,
+} from '../support/render-app';
 
 let app: TestApp;
 let admin: CurrentUser;
@@ -181,7 +194,9 @@ describe("an admin's forced check-in", () => {
     await fillField('Note', 'Luis has left');
     await pressButton('Save check-in');
 
-    expect(listCheckIns()).toMatchObject([{ forced: true, condition: null, note: 'Luis has left' }]);
+    expect(listCheckIns()).toMatchObject([
+      { forced: true, condition: null, note: 'Luis has left' },
+    ]);
     expect(app.database.getTool(drill.id).missing_since).not.toBeNull();
   });
 

@@ -2,8 +2,20 @@ import { screen } from '@testing-library/react-native';
 
 import type { CurrentUser, Tool } from '@/api/generated';
 
-import { checkOutOnServer, deliverServerChanges, failStorageWrites, pressRepeatedly } from '../support/field-steps';
-import { advanceTime, createTestApp, fillField, pressButton, pressControl, type TestApp } from '../support/render-app';
+import {
+  checkOutOnServer,
+  deliverServerChanges,
+  failStorageWrites,
+  pressRepeatedly,
+} from '../support/field-steps';
+import {
+  advanceTime,
+  createTestApp,
+  fillField,
+  pressButton,
+  pressControl,
+  type TestApp,
+} from '../support/render-app';
 
 const CHECK_OUT_ROUTE = 'POST /tools/{tool_id}/check-out';
 
@@ -114,7 +126,10 @@ it('shows a lost race in place', async () => {
 it('reports a refusal that arrives after the sheet was closed', async () => {
   await openSheet();
   checkOutOnServer(app, drill, admin);
-  app.fakeApi.overrideRoute(CHECK_OUT_ROUTE, (_, runRoute) => new Promise((resolve) => setTimeout(() => resolve(runRoute()), 1000)));
+  app.fakeApi.overrideRoute(
+    CHECK_OUT_ROUTE,
+    (_, runRoute) => new Promise((resolve) => setTimeout(() => resolve(runRoute()), 1000)),
+  );
 
   await confirmAsGood();
   await pressButton('Close');

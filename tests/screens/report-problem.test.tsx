@@ -3,7 +3,13 @@ import { screen } from '@testing-library/react-native';
 import type { CurrentUser, Tool } from '@/api/generated';
 
 import { addPhoto } from '../support/field-steps';
-import { createTestApp, fillField, pressButton, pressControl, type TestApp } from '../support/render-app';
+import {
+  createTestApp,
+  fillField,
+  pressButton,
+  pressControl,
+  type TestApp,
+} from '../support/render-app';
 
 let app: TestApp;
 let employee: CurrentUser;
@@ -25,7 +31,12 @@ it('opens a ticket with every field', async () => {
   await pressButton('Send report');
 
   expect(app.database.tickets).toMatchObject([
-    { title: 'Chuck wobbles', severity: 'low', description: 'Only at full speed', photo_keys: [expect.any(String)] },
+    {
+      title: 'Chuck wobbles',
+      severity: 'low',
+      description: 'Only at full speed',
+      photo_keys: [expect.any(String)],
+    },
   ]);
 });
 

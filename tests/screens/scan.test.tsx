@@ -1,9 +1,17 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import dayjs from 'dayjs';
 
 import type { CurrentUser, Tool } from '@/api/generated';
 
 import { checkOutOnServer, scanLabel } from '../support/field-steps';
-import { advanceTime, createTestApp, fillField, pressButton, pressControl, type TestApp } from '../support/render-app';
+import {
+  advanceTime,
+  createTestApp,
+  fillField,
+  pressButton,
+  pressControl,
+  type TestApp,
+} from '../support/render-app';
 
 let app: TestApp;
 let admin: CurrentUser;
@@ -84,6 +92,16 @@ describe('after a check-out', () => {
     await scanLabel(app, 'drill');
 
     await pressButton('Scan this label again');
+
+    expect(app.getPathname()).toBe('/check-in');
+  });
+
+  it('scans the same label at once after hours in the background', async () => {
+    await act(async () => app.services.foreground.emit(false));
+    jest.setSystemTime(dayjs().add(8, 'hour').valueOf());
+    await act(async () => app.services.foreground.emit(true));
+
+    await scanLabel(app, 'drill');
 
     expect(app.getPathname()).toBe('/check-in');
   });

@@ -1,23 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import {
-  BatchResultRow,
-  isBatchAccepted,
-  sortResults,
-  summarizeResults,
-} from '@/components/batch/batch-results';
 import { ReturnStep } from '@/components/check-in/return-step';
+import { ReturnSummary } from '@/components/check-in/return-summary';
 import { goBack } from '@/components/nav/go-back';
 import { Header } from '@/components/nav/header';
 import { LoadFallback } from '@/components/status/load-fallback';
-import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { RowGroup } from '@/components/ui/row-group';
-import { Screen, ScreenBody, ScreenFooter } from '@/components/ui/screen';
-import { useAnnouncement } from '@/hooks/use-announcement';
-import { useBatchResults, type BatchResult } from '@/hooks/use-batch-results';
+import { Screen, ScreenBody } from '@/components/ui/screen';
+import { useBatchResults } from '@/hooks/use-batch-results';
 import { useSession } from '@/hooks/use-session';
 import { useSyncNow, useSyncStatus } from '@/hooks/use-sync-status';
 import { useTools } from '@/hooks/use-tools';
@@ -64,30 +55,5 @@ function ReturnFlow() {
       tool={tool}
       onResult={(result) => setResults([...results, result])}
     />
-  );
-}
-
-function ReturnSummary({ results }: { results: readonly BatchResult[] }) {
-  const summary = summarizeResults(results, 'checked in');
-  useAnnouncement(summary);
-  return (
-    <Screen>
-      <Header title="Return all" />
-      <ScreenBody>
-        {isBatchAccepted(results) ? (
-          <Banner tone="green" icon="checkmark-circle" title={summary} />
-        ) : (
-          <Banner tone="amber" icon="alert-circle" title={summary} />
-        )}
-        <RowGroup>
-          {sortResults(results).map((result) => (
-            <BatchResultRow key={result.tool.id} result={result} verb="checked in" />
-          ))}
-        </RowGroup>
-      </ScreenBody>
-      <ScreenFooter>
-        <Button label="Done" onPress={goBack} />
-      </ScreenFooter>
-    </Screen>
   );
 }

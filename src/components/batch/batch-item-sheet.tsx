@@ -44,7 +44,12 @@ export function BatchItemSheet({ batch, item, onClose }: BatchItemSheetProps) {
       onClose={onClose}
       footer={
         <ButtonRow>
-          <Button label="Remove from list" variant="neutral" onPress={removeTool} />
+          <Button
+            label="Remove"
+            accessibilityLabel="Remove from the list"
+            variant="neutral"
+            onPress={removeTool}
+          />
           {condition === 'not_working' && <Button label="Report problem" onPress={reportProblem} />}
         </ButtonRow>
       }

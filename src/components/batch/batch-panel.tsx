@@ -46,9 +46,10 @@ const styles = StyleSheet.create({
     minHeight: SIZE.mainButton,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingTop: SPACING.sm,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.xs,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
   },
-  footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+  footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
 });

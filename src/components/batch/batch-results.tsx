@@ -1,4 +1,3 @@
-import type { Tool } from '@/api/generated';
 import { ToolTile } from '@/components/tools/tool-tile';
 import { showOutcomeToast } from '@/components/tools/use-action-sheet';
 import { Icon, type IconName } from '@/components/ui/icon';
@@ -6,7 +5,7 @@ import { Row } from '@/components/ui/row';
 import { PENDING_SYNC } from '@/constants/appearance';
 import type { Tone } from '@/constants/theme';
 import type { BatchResult } from '@/hooks/use-batch-results';
-import { formatCount } from '@/lib/text';
+import { capitalizeText, formatCount, joinDetails } from '@/lib/text';
 
 /** What a batch does to each tool, as it reads after a count. */
 type BatchVerb = 'checked out' | 'checked in';
@@ -52,12 +51,12 @@ export function showBatchToast(
 export function BatchResultRow({ result, verb }: { result: BatchResult; verb: BatchVerb }) {
   const { tool, status, reason } = result;
   const { icon, tone } = MARKERS[status];
-  const successText = `${tool.asset_tag} · ${status === 'pending' ? PENDING_SYNC.label : verb}`;
+  const successText = status === 'pending' ? PENDING_SYNC.label : capitalizeText(verb);
   return (
     <Row
       leading={<ToolTile tool={tool} tone={tone} />}
       title={tool.name}
-      subtitle={reason ?? successText}
+      subtitle={joinDetails(tool.asset_tag, reason ?? successText)}
       subtitleTone={status === 'failed' ? tone : undefined}
       trailing={<Icon name={icon} size={24} color={tone} />}
     />

@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { FIXED_COLORS, RADIUS, SPACING } from '@/constants/theme';
 
-/** An instruction that stays legible over any camera image. */
-export function CameraCaption({ text }: { text: string }) {
+/** An instruction that stays legible over any camera image. Renders nothing without `text`. */
+export function CameraCaption({ text }: { text: string | null | undefined }) {
+  if (!text) return null;
   return (
     <View style={styles.caption}>
       <Text variant="bodyStrong" color="white" align="center" numberOfLines={3}>

@@ -1,6 +1,7 @@
 import {
   useController,
   type Control,
+  type FieldPath,
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
@@ -9,19 +10,22 @@ import { PhotoField, type PhotoFieldProps } from '@/components/camera/photo-fiel
 
 interface FormPhotoFieldProps<Values extends FieldValues> extends Pick<
   PhotoFieldProps,
-  'label' | 'hint'
+  'label' | 'labelStyle' | 'hint'
 > {
   control: Control<Values>;
   name: FieldPathByValue<Values, string[]>;
+  /** Another field to validate again when the photos change. */
+  dependentName?: FieldPath<Values>;
 }
 
 /** A `PhotoField` bound to a list of local URIs in a react-hook-form form. */
 export function FormPhotoField<Values extends FieldValues>({
   control,
   name,
+  dependentName,
   ...fieldProps
 }: FormPhotoFieldProps<Values>) {
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useController({ control, name, rules: { deps: dependentName } });
   const uris: string[] = field.value;
   return (
     <PhotoField

@@ -1,8 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
-import { useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useRef, useState, type PropsWithChildren } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CameraButton } from '@/components/camera/camera-button';
 import { CameraCaption } from '@/components/camera/camera-caption';
 import { CameraNotice } from '@/components/camera/camera-notice';
 import { Viewfinder } from '@/components/camera/viewfinder';
@@ -23,8 +24,8 @@ interface PhotoCameraProps {
   /** Receives the URI of a compressed JPEG in the cache directory. */
   onCapture: (uri: string) => void;
   onClose: () => void;
-  /** Replaces the hint and the shutter while the camera stays on. */
-  review?: ReactNode;
+  /** Shows a captured photo, and Retake in place of the shutter. */
+  review?: { uri: string; onRetake: () => void };
 }
 
 /** A photo camera that fills the screen. `children` go at the bottom, and pad for the home bar. */
@@ -55,16 +56,22 @@ export function PhotoCamera({
       header={
         <>
           <IconButton icon="close" label="Close camera" variant="scrim" onPress={onClose} />
-          <View style={styles.title}>{title ? <CameraCaption text={title} /> : null}</View>
+          <View style={styles.title}>
+            <CameraCaption text={title} />
+          </View>
         </>
       }
+      footer={children}
+      stillUri={review?.uri}
       onReady={() => setIsReady(true)}
     >
       {camera.problem ? (
         <CameraNotice problem={camera.problem} onStart={camera.startCamera} />
       ) : (
         <View style={[styles.controls, !children && { marginBottom: insets.bottom }]}>
-          {review ?? (
+          {review ? (
+            <CameraButton label="Retake" icon="camera" onPress={review.onRetake} />
+          ) : (
             <>
               <ErrorBanner message={capture.error && "Couldn't take the photo. Try again."} />
               <CameraCaption text={hint} />
@@ -73,7 +80,6 @@ export function PhotoCamera({
           )}
         </View>
       )}
-      {children}
     </Viewfinder>
   );
 }

@@ -6,7 +6,6 @@ import { FieldError } from '@/components/forms/field-error';
 import { PhotoThumbnail, type Photo } from '@/components/photos/photo-thumbnail';
 import { Icon } from '@/components/ui/icon';
 import { Overlay } from '@/components/ui/overlay';
-import { Section } from '@/components/ui/section';
 import { SpringPressable } from '@/components/ui/spring-pressable';
 import { Text } from '@/components/ui/text';
 import { MAX_PHOTO_COUNT } from '@/constants/limits';
@@ -17,8 +16,15 @@ import { joinDetails } from '@/lib/text';
 /** Three tiles fit side by side on a 320-point screen. */
 const TILE_SIZE = 90;
 
+const LABEL_STYLES = {
+  section: { variant: 'overline', color: 'secondary', role: 'heading' },
+  field: { variant: 'captionStrong' },
+} as const;
+
 export interface PhotoFieldProps {
   label: string;
+  /** `field` matches the labels of text fields, for a form that has no sections. */
+  labelStyle?: keyof typeof LABEL_STYLES;
   /** The instruction that the camera shows. */
   hint: string;
   photos: readonly Photo[];
@@ -31,6 +37,7 @@ export interface PhotoFieldProps {
 /** A form's photos as tiles. The last tile opens the camera over the current route. */
 export function PhotoField({
   label,
+  labelStyle = 'section',
   hint,
   photos,
   onAdd,
@@ -53,7 +60,8 @@ export function PhotoField({
   }
 
   return (
-    <Section title={joinDetails(label, countText)}>
+    <View style={styles.field}>
+      <Text {...LABEL_STYLES[labelStyle]}>{joinDetails(label, countText)}</Text>
       <View style={styles.tiles}>
         {photos.map((photo, index) => (
           <View key={`${index}/${photo.source.uri}`}>
@@ -69,7 +77,7 @@ export function PhotoField({
           <PhotoCamera hint={hint} onCapture={addPhoto} onClose={closeCamera} />
         </Overlay>
       )}
-    </Section>
+    </View>
   );
 }
 
@@ -98,6 +106,7 @@ function AddTile({ isInvalid, onPress }: { isInvalid: boolean; onPress: () => vo
 }
 
 const styles = StyleSheet.create({
+  field: { gap: SPACING.sm, paddingTop: SPACING.xs },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   addTile: {
     minWidth: TILE_SIZE,

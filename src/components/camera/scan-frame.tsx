@@ -30,7 +30,7 @@ export function getFrameBounds(area: LayoutRectangle): LayoutRectangle {
 }
 
 interface ScanFrameProps {
-  hint: string;
+  hint: string | null;
   /** The latest value passed to `onLayout`. */
   area: LayoutRectangle | null;
   onLayout: (area: LayoutRectangle) => void;

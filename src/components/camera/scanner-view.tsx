@@ -11,7 +11,7 @@ import { useCamera } from '@/hooks/use-camera';
 
 interface ScannerProps {
   /** The instruction under the frame. */
-  hint: string;
+  hint: string | null;
   /** Fires once for a label, and again only after the label has left the view. */
   onScan: (value: string) => void;
 }
@@ -49,6 +49,7 @@ export function ScannerView({
     <Viewfinder
       camera={camera}
       header={header}
+      footer={children}
       onScan={handleDetection}
       onReady={handleCameraReady}
     >
@@ -67,7 +68,6 @@ export function ScannerView({
           {controls}
         </>
       )}
-      {children}
     </Viewfinder>
   );
 }

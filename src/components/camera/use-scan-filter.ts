@@ -5,6 +5,9 @@ import type { ScannedCode } from '@/device/camera-preview';
 import { triggerScanHaptic } from '@/device/haptics';
 import { ABSENCE_TIMEOUT_MS, getCodePosition, ScanFilter } from '@/lib/scan-filter';
 
+/** After a longer interruption, the same label is a new scan: the user has come to return it. */
+const MAX_INTERRUPTION_MS = 5 * 60_000;
+
 interface ScanFilterOptions {
   /** False while the camera is off or the scanner is paused. */
   isScanning: boolean;
@@ -16,22 +19,25 @@ interface ScanFilterOptions {
 export function useScanFilter({ isScanning, frame, onScan }: ScanFilterOptions) {
   const [filter] = useState(() => new ScanFilter());
   const [repeatedValue, setRepeatedValue] = useState<string | null>(null);
-  const wasInterruptedRef = useRef(false);
+  // In epoch milliseconds, because `performance.now` can stop while the phone sleeps.
+  const interruptedAtRef = useRef<number | null>(null);
   const absenceTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   useEffect(() => {
     if (!isScanning) return;
+    const interruptedAt = interruptedAtRef.current ?? Date.now();
+    if (Date.now() - interruptedAt > MAX_INTERRUPTION_MS) filter.clearCodes();
     filter.resumeTimeouts(performance.now());
     return () => {
       filter.suspendTimeouts(performance.now());
-      wasInterruptedRef.current = true;
+      interruptedAtRef.current = Date.now();
       clearTimeout(absenceTimerRef.current);
       setRepeatedValue(null);
     };
   }, [filter, isScanning]);
 
   function reportScan(value: string) {
-    wasInterruptedRef.current = false;
+    interruptedAtRef.current = null;
     setRepeatedValue(null);
     triggerScanHaptic();
     onScan(value);
@@ -41,7 +47,7 @@ export function useScanFilter({ isScanning, frame, onScan }: ScanFilterOptions) 
     if (!isScanning) return;
     const kind = filter.classifyDetection(value, getCodePosition(bounds, frame), performance.now());
     if (kind === 'new') reportScan(value);
-    if (kind === 'repeat' && wasInterruptedRef.current) {
+    if (kind === 'repeat' && interruptedAtRef.current !== null) {
       setRepeatedValue(value);
       clearTimeout(absenceTimerRef.current);
       absenceTimerRef.current = setTimeout(() => setRepeatedValue(null), ABSENCE_TIMEOUT_MS);

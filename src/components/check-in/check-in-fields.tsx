@@ -36,6 +36,7 @@ export function CheckInFields({ draft }: { draft: CheckInDraft }) {
       <FormPhotoField
         control={control}
         name="photoUris"
+        dependentName="note"
         label={recordsCondition ? 'Return photo' : 'Return photo (optional)'}
         hint={RETURN_PHOTO_HINT}
       />
@@ -55,7 +56,12 @@ export function CheckInFields({ draft }: { draft: CheckInDraft }) {
           />
         </Section>
       )}
-      <NoteField control={control} name="note" label={recordsCondition ? undefined : 'Note'} />
+      <NoteField
+        control={control}
+        name="note"
+        label={recordsCondition ? undefined : 'Note'}
+        placeholder={recordsCondition ? 'Anything worth knowing?' : 'What happened?'}
+      />
     </>
   );
 }

@@ -1,20 +1,17 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Tool } from '@/api/generated';
-import { CameraButton } from '@/components/camera/camera-button';
 import { CameraPanel } from '@/components/camera/camera-panel';
 import { PhotoCamera } from '@/components/camera/photo-camera';
 import { RETURN_PHOTO_HINT } from '@/components/check-in/check-in-fields';
 import type { CheckInDraft } from '@/components/check-in/use-check-in-draft';
-import { SegmentedControl } from '@/components/forms/segmented-control';
-import { PhotoImage } from '@/components/photos/photo-image';
-import { CONDITION_CHOICES } from '@/components/tools/condition-choice';
+import { ConditionTiles } from '@/components/tools/condition-choice';
 import { ToolTile } from '@/components/tools/tool-tile';
 import { Button } from '@/components/ui/button';
 import { RowContent } from '@/components/ui/row';
-import { FIXED_COLORS, RADIUS, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { describeReturnLocation } from '@/lib/custody-text';
 import { joinDetails } from '@/lib/text';
@@ -26,7 +23,7 @@ interface ReturnCameraProps {
   draft: CheckInDraft;
   /** The main action, shown once there is a photo. */
   footer: ReactNode;
-  onSkip: () => void;
+  onSkip?: () => void;
   onClose: () => void;
 }
 
@@ -39,7 +36,7 @@ export function ReturnCamera({ title, tool, draft, footer, onSkip, onClose }: Re
     <PhotoCamera
       title={title}
       hint={RETURN_PHOTO_HINT}
-      review={photoUri && <PhotoReview uri={photoUri} onRetake={() => draft.setPhotoUris([])} />}
+      review={photoUri ? { uri: photoUri, onRetake: () => draft.setPhotoUris([]) } : undefined}
       onCapture={(uri) => draft.setPhotoUris([uri])}
       onClose={onClose}
     >
@@ -52,16 +49,13 @@ export function ReturnCamera({ title, tool, draft, footer, onSkip, onClose }: Re
             leading={<ToolTile tool={tool} tone="blue" />}
             title={tool.name}
             subtitle={joinDetails(tool.asset_tag, describeReturnLocation(tool))}
-            trailing={<Button label="Skip" variant="plain" size="regular" onPress={onSkip} />}
+            trailing={
+              onSkip && <Button label="Skip" variant="plain" size="regular" onPress={onSkip} />
+            }
           />
           {photoUri !== undefined && (
             <>
-              <SegmentedControl
-                label="Condition"
-                options={CONDITION_CHOICES}
-                value={draft.condition ?? 'good'}
-                onChange={draft.selectCondition}
-              />
+              <ConditionTiles value={draft.condition} onChange={draft.selectCondition} />
               {footer}
             </>
           )}
@@ -71,25 +65,6 @@ export function ReturnCamera({ title, tool, draft, footer, onSkip, onClose }: Re
   );
 }
 
-function PhotoReview({ uri, onRetake }: { uri: string; onRetake: () => void }) {
-  return (
-    <View style={styles.review}>
-      <PhotoImage source={{ uri }} />
-      <CameraButton label="Retake" icon="camera" onPress={onRetake} />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   panel: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
-  review: {
-    flex: 1,
-    justifyContent: 'flex-end',
-    padding: SPACING.md,
-    borderRadius: RADIUS.card,
-    borderWidth: 3,
-    borderColor: FIXED_COLORS.white,
-    backgroundColor: FIXED_COLORS.black,
-    overflow: 'hidden',
-  },
 });

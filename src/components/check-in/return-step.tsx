@@ -27,6 +27,7 @@ export function ReturnStep({ title, tool, onResult }: ReturnStepProps) {
   const draft = useCheckInDraft({ toolId: tool.id, isForced: false, defaultCondition: 'good' });
   const { submitAction, isSubmitting } = useSubmitAction();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const canSkip = !isSubmitting && (draft.isEmpty || errorMessage !== null);
   useDiscardGuard(!draft.isEmpty && !isSubmitting);
 
   function finishStep(result: BatchResult) {
@@ -36,9 +37,8 @@ export function ReturnStep({ title, tool, onResult }: ReturnStepProps) {
   }
 
   function skipTool() {
-    if (isSubmitting) return;
     const status = errorMessage === null ? 'skipped' : 'failed';
-    finishStep({ tool, status, reason: errorMessage ?? 'Skipped' });
+    finishStep({ tool, status, reason: errorMessage ?? 'Skipped, still with you' });
   }
 
   async function submitInput(input: CheckInInput) {
@@ -70,7 +70,7 @@ export function ReturnStep({ title, tool, onResult }: ReturnStepProps) {
         tool={tool}
         draft={draft}
         footer={footer}
-        onSkip={skipTool}
+        onSkip={canSkip ? skipTool : undefined}
         onClose={goBack}
       />
     );

@@ -76,7 +76,7 @@ export function CheckOutSheet({ tool: cachedTool, onReportProblem }: CheckOutShe
       footer={
         isNotWorking ? (
           <>
-            <ErrorBanner message="A tool that isn't working can't be checked out" />
+            <ErrorBanner message="It can't be checked out like this" />
             <Button label="Report problem" icon="flag" onPress={() => onReportProblem(note)} />
           </>
         ) : (
@@ -99,7 +99,7 @@ export function CheckOutSheet({ tool: cachedTool, onReportProblem }: CheckOutShe
         onChange={condition.field.onChange}
         error={isNotWorking ? undefined : condition.fieldState.error?.message}
       />
-      <NoteField control={control} name="note" />
+      <NoteField control={control} name="note" placeholder="Anything worth knowing?" />
     </ToolSheet>
   );
 }

@@ -86,6 +86,7 @@ export function ProblemFields({ toolId, control }: ProblemFieldsProps) {
         control={control}
         name="description"
         label="Description (optional)"
+        placeholder="What happened, and when?"
         multiline
         maxLength={MAX_LENGTH.ticketDescription}
       />
@@ -93,6 +94,7 @@ export function ProblemFields({ toolId, control }: ProblemFieldsProps) {
         control={control}
         name="photoUris"
         label="Photos (optional)"
+        labelStyle="field"
         hint="Get close to the problem"
       />
     </>

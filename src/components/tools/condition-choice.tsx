@@ -1,9 +1,16 @@
+import { StyleSheet, View } from 'react-native';
+
 import type { Condition } from '@/api/generated';
 import { ChoiceGroup } from '@/components/forms/choice-group';
+import { RadioButton } from '@/components/forms/radio-button';
+import { Icon } from '@/components/ui/icon';
 import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
 import { CONDITIONS } from '@/constants/appearance';
+import { RADIUS, SIZE, SPACING } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
 
-export const CONDITION_CHOICES = (['good', 'issue', 'not_working'] as const).map((value) => ({
+const CHOICES = (['good', 'issue', 'not_working'] as const).map((value) => ({
   value,
   ...CONDITIONS[value],
 }));
@@ -17,7 +24,50 @@ interface ConditionChoiceProps {
 export function ConditionChoice(props: ConditionChoiceProps) {
   return (
     <Section title="Condition">
-      <ChoiceGroup label="Condition" choices={CONDITION_CHOICES} {...props} />
+      <ChoiceGroup label="Condition" choices={CHOICES} {...props} />
     </Section>
   );
 }
+
+/** The same choice in one line, for a panel under the camera. */
+export function ConditionTiles({ value, onChange }: Omit<ConditionChoiceProps, 'error'>) {
+  const { foreground, tint, divider } = useTheme();
+  return (
+    <View role="radiogroup" aria-label="Condition" style={styles.tiles}>
+      {CHOICES.map(({ value: condition, label, icon, tone }) => (
+        <RadioButton
+          key={condition}
+          label={label}
+          isSelected={condition === value}
+          onSelect={() => onChange(condition)}
+          style={[
+            styles.tile,
+            condition === value
+              ? { borderColor: foreground[tone], backgroundColor: tint[tone] }
+              : { borderColor: divider },
+          ]}
+        >
+          <Icon name={icon} size={22} color={tone} />
+          <Text variant="captionStrong" align="center">
+            {label}
+          </Text>
+        </RadioButton>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  tile: {
+    flexGrow: 1,
+    minWidth: SIZE.mainButton,
+    minHeight: 60,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    padding: SPACING.xs,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+  },
+});

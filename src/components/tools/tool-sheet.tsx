@@ -8,6 +8,7 @@ import { LoadFallback } from '@/components/status/load-fallback';
 import { ToolTile } from '@/components/tools/tool-tile';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
+import { useCompactLayout } from '@/hooks/use-compact-layout';
 import { useSyncNow, useSyncStatus } from '@/hooks/use-sync-status';
 import { useTool } from '@/hooks/use-tools';
 import { joinDetails } from '@/lib/text';
@@ -25,13 +26,14 @@ interface ToolSheetProps extends Omit<
 
 /** The sheet of a route that acts on one tool. */
 export function ToolSheet({ tool, detail, onBack, ...sheetProps }: ToolSheetProps) {
+  const isCompact = useCompactLayout();
   return (
     <Sheet
       leading={
         onBack ? (
           <IconButton icon="chevron-back" label="Back" onPress={onBack} />
         ) : (
-          <ToolTile tool={tool} tone="blue" />
+          !isCompact && <ToolTile tool={tool} tone="blue" />
         )
       }
       subtitle={joinDetails(tool.asset_tag, detail)}

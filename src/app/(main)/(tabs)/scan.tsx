@@ -48,12 +48,14 @@ export default function ScanScreen() {
     onFound: handleTool,
     onNotFound: (qrValue) => setPrompt((current) => current ?? { kind: 'unknown_label', qrValue }),
   });
+  const isPaused = prompt !== null || batch.isSubmitting || hasResults;
+  const hint = isPulling ? 'Looking up this label…' : HINTS[mode];
 
   return (
     <ScannerView
       header={<ScanModeSwitch mode={mode} onChange={setMode} />}
-      hint={isPulling ? 'Looking up this label…' : HINTS[mode]}
-      isPaused={prompt !== null || batch.isSubmitting || hasResults}
+      hint={isPaused ? null : hint}
+      isPaused={isPaused}
       onScan={resolveTool}
       controls={!hasBatch && !hasResults && <ScanControls onTypeTag={promptForTag} />}
       fallback={<TagForm layout="inline" onFound={handleTool} />}
