@@ -4,7 +4,7 @@ import type { Tool } from './generated';
 
 const optionalText = z.string().nullable();
 
-/** Guards the tool cache: it checks each tool that enters, and strips fields that `Tool` lacks. */
+/** Checks a stored tool or a write's reply, and strips the fields that `Tool` lacks. */
 export const toolSchema: z.ZodType<Tool> = z.object({
   id: z.string(),
   name: z.string(),

@@ -42,7 +42,8 @@ function serializeClient(client: PersistedClient): string {
   let remainingLength = MAX_TEXT_LENGTH;
   for (const query of newestFirst) {
     const { length } = JSON.stringify(query);
-    if (length > remainingLength) continue;
+    if (length > MAX_TEXT_LENGTH) continue;
+    if (length > remainingLength) break;
     queries.push(query);
     remainingLength -= length;
   }

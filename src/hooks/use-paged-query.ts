@@ -20,8 +20,11 @@ export function usePagedQuery<Item>(
   });
 
   /** For a list's `onEndReached`. */
-  function loadMore(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  async function loadMore(): Promise<void> {
+    if (!query.hasNextPage) return;
+    // Cancelling a running refetch would leave the first pages stale.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
   }
 
   return { ...query, loadMore };

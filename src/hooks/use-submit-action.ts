@@ -5,7 +5,7 @@ import type { ActionInput, SubmitOutcome } from '@/sync/submitter';
 import { useSession } from './use-session';
 import { useSyncEngine } from './use-sync-engine';
 
-/** Submits field work from one form, online or not. Its functions never reject. */
+/** Submits field work from one form, online or not. `submitAction` never rejects. */
 export function useSubmitAction() {
   const { submitter } = useSyncEngine();
   const { user } = useSession();
@@ -24,10 +24,5 @@ export function useSubmitAction() {
     return outcome;
   }
 
-  /** Returns one outcome for each of `inputs`, in order, within the time that one would take. */
-  function submitActions(inputs: readonly ActionInput[]): Promise<SubmitOutcome[]> {
-    return Promise.all(inputs.map(submitAction));
-  }
-
-  return { submitAction, submitActions, isSubmitting: submittingCount > 0 };
+  return { submitAction, isSubmitting: submittingCount > 0 };
 }

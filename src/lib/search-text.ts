@@ -20,10 +20,14 @@ const REPLACEMENTS: Record<string, string> = {
 };
 const REPLACEMENT_PATTERN = new RegExp(`[${Object.keys(REPLACEMENTS).join('')}]`, 'g');
 
+/** ASCII text, the usual case, can skip `normalize`, for which Hermes calls into the platform. */
+export function isAscii(text: string): boolean {
+  return !NON_ASCII_PATTERN.test(text);
+}
+
 /** Returns `text` in lower case and without accents. */
 export function foldText(text: string): string {
-  // Most text is ASCII, and Hermes calls into the platform for each `normalize`.
-  if (!NON_ASCII_PATTERN.test(text)) return text.toLowerCase();
+  if (isAscii(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .toLowerCase()
@@ -31,13 +35,12 @@ export function foldText(text: string): string {
     .replace(REPLACEMENT_PATTERN, (character) => REPLACEMENTS[character] ?? character);
 }
 
+export function splitSearchWords(query: string): string[] {
+  return foldText(query).split(/\s+/).filter(Boolean);
+}
+
 /** Returns a test of whether folded text contains every word of `query`, in any order. */
 export function createTextMatcher(query: string): (foldedText: string) => boolean {
-  const words = foldText(query).split(/\s+/).filter(Boolean);
-  return (foldedText) => {
-    for (const word of words) {
-      if (!foldedText.includes(word)) return false;
-    }
-    return true;
-  };
+  const words = splitSearchWords(query);
+  return (foldedText) => words.every((word) => foldedText.includes(word));
 }

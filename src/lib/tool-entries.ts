@@ -13,39 +13,69 @@ const NUMBER_PATTERN = /\d+/g;
 const NUMBER_WIDTH = 12;
 
 /**
- * Builds a key that `<` orders by name and then tag, with "Drill 2" before "Drill 10".
+ * Builds a unique key that `<` orders by name and then tag, with "Drill 2" before "Drill 10".
  * Intl.Collator would do this too, but Hermes calls into the platform for each comparison.
  */
 function createSortKey(tool: Tool): string {
   const text = foldText(`${tool.name}\n${tool.asset_tag}`);
   const paddedText = text.replace(NUMBER_PATTERN, (digits) => digits.padStart(NUMBER_WIDTH, '0'));
-  return `${paddedText}\n${tool.id}`;
+  return [paddedText, tool.id].join('\n');
 }
 
-export function createToolEntry(tool: Tool): ToolEntry {
-  const fields = [tool.name, tool.asset_tag, tool.manufacturer, tool.model, tool.serial_number];
-  return { tool, sortKey: createSortKey(tool), searchText: foldText(fields.join('\n')) };
+function createSearchText({ name, asset_tag, manufacturer, model, serial_number }: Tool): string {
+  return foldText([name, asset_tag, manufacturer, model, serial_number].join('\n'));
 }
 
-function compareEntries(left: ToolEntry, right: ToolEntry): number {
-  if (left.sortKey === right.sortKey) return 0;
-  return left.sortKey < right.sortKey ? -1 : 1;
+/** Sorts before it allocates the entries, so that a search reads memory in order. */
+function createSortedEntries(tools: readonly Tool[]): ToolEntry[] {
+  return tools
+    .map((tool) => ({ tool, sortKey: createSortKey(tool) }))
+    .sort((left, right) => (left.sortKey < right.sortKey ? -1 : 1))
+    .map(({ tool, sortKey }) => ({ tool, sortKey, searchText: createSearchText(tool) }));
 }
 
-/** Merges in linear time: Hermes' sort gains nothing from input that is nearly sorted. */
-export function mergeToolEntries(
-  sortedEntries: readonly ToolEntry[],
-  newEntries: readonly ToolEntry[],
-): ToolEntry[] {
-  const descendingEntries = [...newEntries].sort((left, right) => compareEntries(right, left));
-  const mergedEntries: ToolEntry[] = [];
-  let newEntry = descendingEntries.pop();
-  for (const entry of sortedEntries) {
-    while (newEntry && newEntry.sortKey < entry.sortKey) {
-      mergedEntries.push(newEntry);
-      newEntry = descendingEntries.pop();
-    }
-    mergedEntries.push(entry);
+/** Returns the index of the first entry whose key is not below `sortKey`. */
+function findSortedIndex(entries: readonly ToolEntry[], sortKey: string): number {
+  let low = 0;
+  let high = entries.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    const entry = entries[middle];
+    if (entry && entry.sortKey < sortKey) low = middle + 1;
+    else high = middle;
   }
-  return newEntry ? mergedEntries.concat(newEntry, descendingEntries.reverse()) : mergedEntries;
+  return low;
+}
+
+/** Merges two sorted lists. Hermes' sort would gain nothing from their being sorted. */
+function mergeEntries(entries: ToolEntry[], newEntries: ToolEntry[]): ToolEntry[] {
+  const mergedEntries: ToolEntry[] = [];
+  let start = 0;
+  for (const newEntry of newEntries) {
+    const end = findSortedIndex(entries, newEntry.sortKey);
+    for (const entry of entries.slice(start, end)) mergedEntries.push(entry);
+    mergedEntries.push(newEntry);
+    start = end;
+  }
+  return mergedEntries.concat(entries.slice(start));
+}
+
+/** Returns a sorted copy of the sorted `entries` in which `tools` are replaced or added. */
+export function updateToolEntries(
+  entries: readonly ToolEntry[],
+  tools: readonly Tool[],
+): ToolEntry[] {
+  const updatedEntries = entries.slice();
+  const movedEntries: ToolEntry[] = [];
+  for (const entry of createSortedEntries(tools)) {
+    const index = findSortedIndex(entries, entry.sortKey);
+    if (entries[index]?.sortKey === entry.sortKey) updatedEntries[index] = entry;
+    else movedEntries.push(entry);
+  }
+  if (movedEntries.length === 0) return updatedEntries;
+
+  // These tools are new or renamed.
+  const movedIds = new Set(movedEntries.map((entry) => entry.tool.id));
+  const keptEntries = updatedEntries.filter((entry) => !movedIds.has(entry.tool.id));
+  return mergeEntries(keptEntries, movedEntries);
 }

@@ -1,9 +1,10 @@
 import type { Tool } from '@/api/generated';
 
-import { createToolEntry, mergeToolEntries, type ToolEntry } from './tool-entries';
+import { isAscii } from './search-text';
+import { type ToolEntry, updateToolEntries } from './tool-entries';
 
 function normaliseTag(tag: string): string {
-  return tag.trim().normalize('NFC').toLowerCase();
+  return (isAscii(tag) ? tag : tag.normalize('NFC')).trim().toLowerCase();
 }
 
 /**
@@ -49,11 +50,9 @@ export class ToolIndex {
     const changedTools = tools.filter((tool) => tool !== this.toolsById.get(tool.id));
     if (changedTools.length === 0) return;
 
-    const replacedTools = new Set<Tool>();
     for (const tool of changedTools) {
       const previous = this.toolsById.get(tool.id);
       if (previous) {
-        replacedTools.add(previous);
         this.labels.removeTool(previous);
         this.tags.removeTool(previous);
       }
@@ -61,8 +60,7 @@ export class ToolIndex {
       this.labels.addTool(tool);
       this.tags.addTool(tool);
     }
-    const keptEntries = this.entries.filter((entry) => !replacedTools.has(entry.tool));
-    this.entries = mergeToolEntries(keptEntries, changedTools.map(createToolEntry));
+    this.entries = updateToolEntries(this.entries, changedTools);
   }
 
   getTool(toolId: string): Tool | undefined {

@@ -1,6 +1,6 @@
 import type { Tool, ToolStatus } from '@/api/generated';
 
-import { createTextMatcher } from './search-text';
+import { splitSearchWords } from './search-text';
 import type { ToolEntry } from './tool-entries';
 import { isCountedUnderStatus, isToolMissing, isToolOverdue, isToolUnlabelled } from './tool-state';
 
@@ -19,15 +19,17 @@ export interface ToolFilter {
   isUnlabelled?: boolean;
 }
 
-function matchesState(tool: Tool, filter: ToolFilter, now: number): boolean {
+function createPredicates(filter: ToolFilter, now: number): ((tool: Tool) => boolean)[] {
   const { statuses, holderId, recipientId } = filter;
-  if (statuses && !(statuses.includes(tool.status) && isCountedUnderStatus(tool))) return false;
-  if (holderId !== undefined && tool.holder_id !== holderId) return false;
-  if (recipientId !== undefined && tool.offer_recipient_id !== recipientId) return false;
-  if (filter.isActive && tool.status === 'retired') return false;
-  if (filter.isOverdue && !isToolOverdue(tool, now)) return false;
-  if (filter.isMissing && !isToolMissing(tool)) return false;
-  return !filter.isUnlabelled || isToolUnlabelled(tool);
+  const predicates: ((tool: Tool) => boolean)[] = [];
+  if (statuses) predicates.push((tool) => statuses.includes(tool.status), isCountedUnderStatus);
+  if (holderId !== undefined) predicates.push((tool) => tool.holder_id === holderId);
+  if (recipientId !== undefined) predicates.push((tool) => tool.offer_recipient_id === recipientId);
+  if (filter.isActive) predicates.push((tool) => tool.status !== 'retired');
+  if (filter.isOverdue) predicates.push((tool) => isToolOverdue(tool, now));
+  if (filter.isMissing) predicates.push(isToolMissing);
+  if (filter.isUnlabelled) predicates.push(isToolUnlabelled);
+  return predicates;
 }
 
 /** Returns the matching tools in the order of `entries`. `now` is in epoch milliseconds. */
@@ -36,10 +38,11 @@ export function searchTools(
   filter: ToolFilter,
   now: number,
 ): Tool[] {
-  const matchesQuery = createTextMatcher(filter.query ?? '');
-  const tools: Tool[] = [];
-  for (const { tool, searchText } of entries) {
-    if (matchesQuery(searchText) && matchesState(tool, filter, now)) tools.push(tool);
+  let matches = entries;
+  for (const word of splitSearchWords(filter.query ?? '')) {
+    matches = matches.filter((entry) => entry.searchText.includes(word));
   }
+  let tools = matches.map((entry) => entry.tool);
+  for (const predicate of createPredicates(filter, now)) tools = tools.filter(predicate);
   return tools;
 }

@@ -43,7 +43,10 @@ export class OnlineWriter {
       return result;
     } catch (error) {
       // The form changed after a save whose reply was lost, and that save did land.
-      if (hasErrorCode(error, 'client_id_reused')) await this.finishWrite(targetId, []);
+      if (hasErrorCode(error, 'client_id_reused')) {
+        await this.finishWrite(targetId, []);
+        await this.engine.pullTools();
+      }
       throw error;
     }
   }

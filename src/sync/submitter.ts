@@ -4,6 +4,7 @@ import type { ToolIndex } from '@/lib/tool-index';
 
 import { type ActionQueue, NOT_ATTEMPTED } from './action-queue';
 import type { FailureNotifier } from './failure-notifier';
+import { findLinkedActions } from './queue-items';
 import type { Replayer } from './replayer';
 import type { SyncStore } from './sync-store';
 
@@ -16,8 +17,9 @@ export type ActionInput = ActionDetails & {
 };
 
 export type SubmitOutcome =
-  /** `tool` is the server's when synced, and the prediction when pending. */
-  | { status: 'synced' | 'pending'; tool: Tool }
+  | { status: 'synced'; tool: Tool }
+  /** `tool` is the prediction, and `actionId` the queued action's `client_id`. */
+  | { status: 'pending'; tool: Tool; actionId: string }
   /** An action with photos or a ticket stays in the queue as failed, under `keptActionId`. */
   | { status: 'refused'; message: string; keptActionId: string | null }
   | { status: 'not_stored'; message: string };
@@ -101,7 +103,9 @@ export class Submitter {
 
     const action = queue.findAction(clientId);
     if (action?.is_failed) return this.settleRefusal(action);
-    return { status: action ? 'pending' : 'synced', tool: tools.getTool(tool.id) ?? tool };
+    const currentTool = tools.getTool(tool.id) ?? tool;
+    if (action) return { status: 'pending', tool: currentTool, actionId: clientId };
+    return { status: 'synced', tool: currentTool };
   }
 
   private async storeAction(
@@ -110,12 +114,14 @@ export class Submitter {
     { user, replacedActionId }: SubmitContext,
   ): Promise<string> {
     const { queue, createUuid } = this.options;
-    const replacedAction = replacedActionId ? queue.findAction(replacedActionId) : undefined;
+    const replacedAction = queue
+      .getActions()
+      .find((other) => other.is_failed && other.client_id === replacedActionId);
     const action: PendingAction = {
       ...details,
       ...NOT_ATTEMPTED,
-      client_id: replacedAction?.is_failed ? replacedAction.client_id : createUuid(),
-      sequence: queue.allocateSequence(),
+      client_id: replacedAction?.client_id ?? createUuid(),
+      sequence: replacedAction?.sequence ?? queue.allocateSequence(),
       occurred_at: new Date().toISOString(),
       user: { id: user.id, display_name: user.display_name, role: user.role },
       tool: { id: toolId, name, asset_tag, category, checkout_id, holder_id, holder_name },
@@ -145,7 +151,8 @@ export class Submitter {
   private async settleRefusal(action: PendingAction): Promise<SubmitOutcome> {
     const { queue } = this.options;
     const hasEvidence = action.photos.length > 0 || getTicketFields(action) !== undefined;
-    if (!hasEvidence) {
+    const isLinked = findLinkedActions(action, queue.getActions()).length > 1;
+    if (!hasEvidence && !isLinked) {
       await queue.removeAction(action).catch((error: unknown) => {
         console.warn(`Could not delete the refused action ${action.client_id}`, error);
       });
