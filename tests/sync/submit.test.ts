@@ -143,6 +143,22 @@ describe('a refusal in place', () => {
     expect(phone.notices).toEqual([]);
   });
 
+  it('keeps a check-out whose check-in is already queued', async () => {
+    const { phone, fakeApi, drill, checkOutAsMaya } = await startScenario();
+    checkOutAsMaya(drill);
+    fakeApi.overrideRoute(
+      CHECK_OUT_ROUTE,
+      (_, runRoute) => new Promise((resolve) => setTimeout(() => resolve(runRoute()), 1000)),
+    );
+
+    void phone.submit(buildCheckOut(drill));
+    await advanceTime(500);
+    void phone.submit(buildCheckIn(drill));
+    await advanceTime(500);
+
+    expect(phone.getQueue()).toMatchObject([{ status: 'failed' }, { status: 'failed' }]);
+  });
+
   it('is replaced when the same form is submitted again', async () => {
     const { phone, saw, checkInAsMaya } = await startScenario();
     checkInAsMaya(saw);

@@ -37,7 +37,6 @@ export class TestPhone {
   constructor(
     private readonly fakeApi: FakeApi,
     readonly user: CurrentUser,
-    private readonly connection: FakeApi['connection'] = fakeApi.connection,
   ) {
     this.engine = this.createEngine();
   }
@@ -82,7 +81,8 @@ export class TestPhone {
   }
 
   private createEngine() {
-    const { storage, photoStore, network, foreground, connection, process } = this;
+    const { storage, photoStore, network, foreground, process } = this;
+    const { connection } = this.fakeApi;
 
     // A dead process starts no further step, and never sees the result of its last one.
     const addCrashPoint =

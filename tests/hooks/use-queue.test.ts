@@ -1,0 +1,57 @@
+import { act } from '@testing-library/react-native';
+
+import {
+  useFailureNotices,
+  useQueue,
+  useQueueCounts,
+  useSendAsProblemReport,
+} from '@/hooks/use-queue';
+import { useSubmitAction } from '@/hooks/use-submit-action';
+
+import { advanceTime } from '../support/render-app';
+import { buildCheckOut, buildFaultyCheckIn } from '../sync/scenario';
+
+import { createHookScenario } from './render-data-hook';
+
+it('delivers the notice of an action that failed before any screen had mounted', async () => {
+  const { fakeApi, drill, luis, renderDataHook, setOnline } = await createHookScenario();
+  const form = await renderDataHook(useSubmitAction);
+  await setOnline(false);
+  await act(() => form.result.current.submitAction(buildCheckOut(drill)));
+  form.unmount();
+  fakeApi.applyAction({ ...buildCheckOut(drill), user: luis });
+  fakeApi.switches.isOffline = false;
+  const onFailure = jest.fn();
+
+  await renderDataHook(() => useFailureNotices(onFailure));
+
+  expect(onFailure.mock.calls).toMatchObject([
+    [{ title: 'Check out Impact Drill', reason: 'Already checked out by Luis Ortega' }],
+  ]);
+});
+
+it('keeps one failed action when a refused form is saved again', async () => {
+  const { drill, renderDataHook } = await createHookScenario();
+  const { result } = await renderDataHook(() => ({ ...useSubmitAction(), ...useQueueCounts() }));
+
+  await act(() => result.current.submitAction(buildFaultyCheckIn(drill)));
+  await act(() => result.current.submitAction(buildFaultyCheckIn(drill)));
+
+  expect(result.current).toMatchObject({ unsentCount: 1, attentionCount: 1 });
+});
+
+it('sends a converted action at once', async () => {
+  const { database, drill, renderDataHook } = await createHookScenario();
+  const { result } = await renderDataHook(() => ({
+    ...useSubmitAction(),
+    queue: useQueue(),
+    sendAsReport: useSendAsProblemReport().mutate,
+  }));
+  await act(() => result.current.submitAction(buildFaultyCheckIn(drill)));
+
+  await act(async () => result.current.sendAsReport(result.current.queue[0]!.action.client_id));
+  await advanceTime(10);
+
+  expect(database.tickets).toHaveLength(1);
+  expect(result.current.queue).toEqual([]);
+});
