@@ -17,7 +17,7 @@ import type {
 
 import { readSignInCode, sendRequest } from './server';
 
-const PHOTO_PATH = path.resolve(__dirname, '../../dev/preview/public/sample-photo.jpg');
+export const PHOTO_PATH = path.resolve(__dirname, '../../dev/preview/public/sample-photo.jpg');
 
 /** A signed-in user, through whom a test arranges and reads the server's data. */
 export class Member {
