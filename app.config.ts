@@ -12,9 +12,9 @@ const BRAND_COLOR = '#2563EB';
 // 25,000 tools with every field at its longest take about 100 MB; the queue must fit beside them.
 const ASYNC_STORAGE_MEGABYTES = 200;
 
-// Expo sets NODE_ENV to production when it bundles a release.
-const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
-if (process.env.NODE_ENV === 'production' && !/^https:\/\/\S+$/.test(apiUrl)) {
+function requireHttpsApiUrl(): void {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+  if (/^https:\/\/\S+$/.test(apiUrl)) return;
   throw new Error(
     `EXPO_PUBLIC_API_URL must be an https:// URL in a release build; got "${apiUrl}"`,
   );
@@ -45,7 +45,7 @@ const withoutPushEntitlement: ConfigPlugin = (config) =>
     return mod;
   });
 
-const config: ExpoConfig = {
+const BASE_CONFIG: ExpoConfig = {
   name: 'Pegboard',
   slug: 'pegboard',
   scheme: 'pegboard',
@@ -101,4 +101,9 @@ const config: ExpoConfig = {
   experiments: { typedRoutes: true, reactCompiler: true },
 };
 
-export default withAsyncStorageSize(withoutCleartextTraffic(withoutPushEntitlement(config)));
+// A function, because Expo loads this module once, before it sets NODE_ENV for a release bundle.
+export default function createConfig(): ExpoConfig {
+  if (process.env.NODE_ENV === 'production') requireHttpsApiUrl();
+  const config = structuredClone(BASE_CONFIG);
+  return withAsyncStorageSize(withoutCleartextTraffic(withoutPushEntitlement(config)));
+}

@@ -1,15 +1,12 @@
 import { execSync } from 'node:child_process';
 
-function readConfig(type: string, variables = {}) {
-  const output = execSync(`npm run -s expo -- config --type ${type} --json`, {
-    env: { ...process.env, ...variables },
-    encoding: 'utf8',
-    stdio: 'pipe',
-  });
-  return JSON.parse(output);
+function runExpo(command: string, variables = {}) {
+  const env = { ...process.env, ...variables };
+  return execSync(`npm run -s expo -- ${command}`, { env, encoding: 'utf8', stdio: 'pipe' });
 }
 
-const { android, ios } = readConfig('introspect')._internal.modResults;
+const config = JSON.parse(runExpo('config --type introspect --json'));
+const { android, ios } = config._internal.modResults;
 
 describe('Android', () => {
   const { manifest } = android.manifest;
@@ -74,8 +71,9 @@ describe('iOS', () => {
 
 describe('a release build', () => {
   it.each(['', 'http://pegboard.example'])('refuses the server URL "%s"', (url) => {
-    const variables = { NODE_ENV: 'production', EXPO_PUBLIC_API_URL: url };
+    const exportApp = () =>
+      runExpo('export --output-dir build/bundles', { EXPO_PUBLIC_API_URL: url });
 
-    expect(() => readConfig('public', variables)).toThrow('must be an https:// URL');
+    expect(exportApp).toThrow('must be an https:// URL');
   });
 });
