@@ -9,6 +9,10 @@ export default defineConfig({
   outputDir: '../../build/test-results',
   globalSetup: '../support/sign-in-demo-users.ts',
   timeout: 600_000,
-  use: { ...baseConfig.use, deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
+  use: {
+    ...baseConfig.use,
+    deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1),
+    contextOptions: { reducedMotion: 'reduce' },
+  },
   webServer: { ...SERVER, command: `${SERVER.command} --demo` },
 });

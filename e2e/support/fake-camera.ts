@@ -17,7 +17,7 @@ declare global {
  * canvas stream, from which expo-camera decodes labels and takes photos as from any other.
  */
 export function installFakeCamera(): void {
-  const FRAME_INTERVAL_MS = 100;
+  const FRAME_INTERVAL_MS = 250;
   const LABEL_MAX_PIXELS = 900;
   let wasPromptAccepted = false;
 

@@ -30,6 +30,13 @@ const AXE_RULES = [
   'role-img-alt',
 ];
 
+async function setColorScheme(page: Page, colorScheme: 'light' | 'dark'): Promise<void> {
+  await page.emulateMedia({ colorScheme });
+  // Chromium sends the change event with the next frame, and drops it if a render that a resize
+  // causes reads the media query first.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+}
+
 /** Returns the first screenshot that equals the one before it. */
 async function takeStableScreenshot(page: Page): Promise<Buffer> {
   let image: Buffer = Buffer.alloc(0);
@@ -56,12 +63,11 @@ async function writeOverview(page: Page, name: string, images: Buffer[]): Promis
   const tags = images.map(
     (image) => `<img src="data:image/png;base64,${image.toString('base64')}">`,
   );
+  const pixelRatio = await page.evaluate(() => window.devicePixelRatio);
   await overview.setContent(`
-    <main style="display: inline-flex; align-items: start; gap: 32px; padding: 32px;
-      background: #8593A8; zoom: 0.5">${tags.join('')}</main>`);
-  await overview
-    .locator('main')
-    .screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`), scale: 'css' });
+    <main style="display: inline-flex; align-items: start; gap: 16px; padding: 16px;
+      background: #8593A8; zoom: ${1 / pixelRatio}">${tags.join('')}</main>`);
+  await overview.locator('main').screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`) });
   await overview.close();
 }
 
@@ -72,8 +78,8 @@ export async function captureVariants(page: Page, name: string): Promise<void> {
   const devTools = await page.context().newCDPSession(page);
   const images: Buffer[] = [];
   for (const { viewport, insets, colorScheme } of VARIANTS) {
+    await setColorScheme(page, colorScheme);
     await page.setViewportSize(viewport);
-    await page.emulateMedia({ colorScheme });
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
 
     const variantName = `${colorScheme}-${viewport.width}`;
