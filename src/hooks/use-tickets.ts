@@ -43,12 +43,15 @@ export function useTicketCounts() {
 }
 
 /** Returns the newest copy, since the list of a ticket's earlier status may still hold it. */
-function findListedTicket(queryClient: QueryClient, ticketId: string): Ticket | undefined {
-  return queryClient
+function findListedTicket(queryClient: QueryClient, ticketId: string) {
+  const copies = queryClient
     .getQueriesData<InfiniteData<TicketPage>>({ queryKey: queryKeys.ticketLists })
-    .flatMap(([, list]) => list?.pages.flatMap((page) => page.items) ?? [])
-    .filter((ticket) => ticket.id === ticketId)
-    .sort((left, right) => Date.parse(right.updated_at) - Date.parse(left.updated_at))[0];
+    .flatMap(([queryKey, list]) => {
+      const data = list?.pages.flatMap((page) => page.items).find(({ id }) => id === ticketId);
+      const dataUpdatedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
+      return data ? { data, dataUpdatedAt } : [];
+    });
+  return copies.sort((left, right) => right.dataUpdatedAt - left.dataUpdatedAt)[0];
 }
 
 /** `ticket` falls back on a cached list's copy, so a listed ticket opens at once and offline. */
@@ -59,8 +62,12 @@ export function useTicketDetail(ticketId: string) {
     queryKey: queryKeys.ticketDetail(ticketId),
     queryFn: () => api.getTicket(ticketId),
   });
-  const cachedTicket = query.data ?? findListedTicket(queryClient, ticketId);
-  return { ...query, ticket: isRefusal(query.error) ? undefined : cachedTicket };
+  const source = query.data ? query : findListedTicket(queryClient, ticketId);
+  return {
+    ...query,
+    ticket: isRefusal(query.error) ? undefined : source?.data,
+    dataUpdatedAt: source?.dataUpdatedAt,
+  };
 }
 
 export function useUpdateTicket(ticket: Ticket) {

@@ -7,48 +7,49 @@ import { joinDetails } from '@/lib/text';
 export interface TimeZoneOption {
   /** The IANA name. */
   id: string;
-  /** Every IANA name in this country that shows the same time, deprecated ones included. */
-  aliases: string[];
-  /** Such as "Central Time". */
-  label: string;
+  /** The zone's largest city that matches the query, or else its largest. */
+  city: string;
   description: string;
   countryCode: string;
-  countryName: string;
 }
 
-function createOption(zone: RawTimeZone): TimeZoneOption {
-  return {
-    id: zone.name,
-    aliases: zone.group,
-    label: zone.alternativeName,
-    description: joinDetails(zone.countryName, zone.mainCities.join(', ')),
-    countryCode: zone.countryCode,
-    countryName: zone.countryName,
-  };
-}
-
-const TIME_ZONES = rawTimeZones.map(createOption);
-
-export function findTimeZone(ianaName: string): TimeZoneOption | undefined {
+/** Also finds the zone under a deprecated name, or that of a smaller city with the same time. */
+export function findTimeZone(ianaName: string): RawTimeZone | undefined {
   return (
-    TIME_ZONES.find((zone) => zone.id === ianaName) ??
-    TIME_ZONES.find((zone) => zone.aliases.includes(ianaName))
+    rawTimeZones.find((zone) => zone.name === ianaName) ??
+    rawTimeZones.find((zone) => zone.group.includes(ianaName))
   );
+}
+
+function describeZone(zone: RawTimeZone): string {
+  return joinDetails(zone.alternativeName, zone.countryName);
 }
 
 /** "Central Time · United States", or `ianaName` itself for a zone of no country, such as UTC. */
 export function formatTimeZone(ianaName: string): string {
   const zone = findTimeZone(ianaName);
-  return zone ? joinDetails(zone.label, zone.countryName) : ianaName;
+  return zone ? describeZone(zone) : ianaName;
+}
+
+function listZones(preferredNames: string[]): RawTimeZone[] {
+  const preferredZones = preferredNames.flatMap((name) => findTimeZone(name) ?? []);
+  const countryCodes = preferredZones.map((zone) => zone.countryCode);
+  const domesticZones = rawTimeZones.filter((zone) => countryCodes.includes(zone.countryCode));
+  return [...new Set([...preferredZones, ...domesticZones, ...rawTimeZones])];
 }
 
 /** Lists `preferredNames` first, then the other zones of their countries, then west to east. */
 export function searchTimeZones(query: string, preferredNames: string[]): TimeZoneOption[] {
-  const preferredZones = preferredNames.flatMap((name) => findTimeZone(name) ?? []);
-  const countryCodes = preferredZones.map((zone) => zone.countryCode);
-  const domesticZones = TIME_ZONES.filter((zone) => countryCodes.includes(zone.countryCode));
-  const matchesQuery = createTextMatcher(query);
-  return [...new Set([...preferredZones, ...domesticZones, ...TIME_ZONES])].filter((zone) =>
-    matchesQuery(foldText([zone.label, zone.description, ...zone.aliases].join(' '))),
-  );
+  const matchesFoldedText = createTextMatcher(query);
+  const matchesQuery = (text: string) => matchesFoldedText(foldText(text));
+  return listZones(preferredNames)
+    .filter((zone) =>
+      matchesQuery([describeZone(zone), ...zone.mainCities, ...zone.group].join(' ')),
+    )
+    .map((zone) => ({
+      id: zone.name,
+      city: zone.mainCities.find(matchesQuery) ?? zone.mainCities[0] ?? zone.name,
+      description: describeZone(zone),
+      countryCode: zone.countryCode,
+    }));
 }

@@ -1,7 +1,7 @@
 import { findTimeZone, formatTimeZone, searchTimeZones } from '@/lib/time-zones';
 
 it('finds a zone by the deprecated name that a phone may report', () => {
-  expect(findTimeZone('Asia/Calcutta')?.id).toBe('Asia/Kolkata');
+  expect(findTimeZone('Asia/Calcutta')?.name).toBe('Asia/Kolkata');
 });
 
 it('formats a zone of no country as its name', () => {
@@ -15,6 +15,10 @@ it.each([
   ['America/Detroit', 'America/New_York'],
 ])('finds "%s" as %s', (query, expectedId) => {
   expect(searchTimeZones(query, []).map((zone) => zone.id)).toEqual([expectedId]);
+});
+
+it('names a zone after the city that matched', () => {
+  expect(searchTimeZones('dallas', [])).toMatchObject([{ city: 'Dallas' }]);
 });
 
 it('lists a preferred zone once, before the others of its country', () => {

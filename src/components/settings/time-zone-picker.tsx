@@ -38,7 +38,7 @@ function TimeZoneRow({ zone, isSelected, isSaving, onSelect }: TimeZoneRowProps)
           </Text>
         </Tile>
       }
-      title={zone.label}
+      title={zone.city}
       subtitle={zone.description}
       trailing={isSaving ? <ActivityIndicator aria-label="Saving" color={theme.accent} /> : tick}
       onPress={onSelect}
@@ -51,7 +51,7 @@ export function TimeZonePicker({ onClose }: { onClose: () => void }) {
   const { organisation } = useSession();
   const { mutate: updateOrganisation, isPending, variables, error } = useUpdateOrganisation();
   const [query, setQuery] = useState('');
-  const selectedZone = findTimeZone(organisation.time_zone);
+  const selectedId = findTimeZone(organisation.time_zone)?.name;
 
   function closePicker() {
     onClose();
@@ -65,7 +65,7 @@ export function TimeZonePicker({ onClose }: { onClose: () => void }) {
   return (
     <PickerSheet
       title="Time zone"
-      subtitle="Sets when the morning digest goes out"
+      subtitle="Times the morning digest"
       searchLabel="Search by city or country"
       query={query}
       onQueryChange={setQuery}
@@ -73,7 +73,7 @@ export function TimeZonePicker({ onClose }: { onClose: () => void }) {
       renderRow={(zone) => (
         <TimeZoneRow
           zone={zone}
-          isSelected={zone === selectedZone}
+          isSelected={zone.id === selectedId}
           isSaving={isPending && variables.time_zone === zone.id}
           onSelect={() => saveTimeZone(zone)}
         />

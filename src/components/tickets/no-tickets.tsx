@@ -15,7 +15,7 @@ const EMPTY_STATES: Record<TicketFilterValue, ComponentProps<typeof EmptyState>>
     icon: 'checkmark-done',
     tone: 'green',
     title: 'No open tickets',
-    message: 'New problem reports will appear here.',
+    message: 'New reports will appear here.',
   },
   in_progress: {
     icon: 'construct-outline',

@@ -23,11 +23,12 @@ export function TicketCard({ ticket, showsStatus }: TicketCardProps) {
   const severity = SEVERITIES[ticket.severity];
   const status = ticket.is_pending ? PENDING_SYNC : TICKET_STATUSES[ticket.status];
   const tool = { name: ticket.tool_name, category: ticket.tool_category };
+  const isFinished = ticket.status === 'resolved' || ticket.status === 'closed';
   const showsReporter = isAdmin && !ticket.is_pending;
   return (
     <Card onPress={() => openTicket(ticket)}>
       <RowContent
-        leading={<ToolTile tool={tool} tone={severity.tone} />}
+        leading={<ToolTile tool={tool} tone={isFinished ? status.tone : severity.tone} />}
         title={ticket.title}
         subtitle={joinDetails(ticket.tool_name, ticket.tool_asset_tag)}
         trailing={<Chevron />}
@@ -35,7 +36,7 @@ export function TicketCard({ ticket, showsStatus }: TicketCardProps) {
       <ChipRow>
         <Chip {...severity} />
         {(showsStatus || ticket.is_pending) && <Chip {...status} />}
-        <Text variant="caption" color="muted" numberOfLines={2}>
+        <Text variant="caption" color="muted">
           {joinDetails(showsReporter && ticket.reporter_name, formatAge(ticket.created_at, now))}
         </Text>
       </ChipRow>

@@ -1,14 +1,17 @@
 import type { Ticket } from '@/api/generated';
 import { PhotoStrip } from '@/components/photos/photo-thumbnail';
-import { TicketProgress } from '@/components/tickets/ticket-progress';
 import { Card } from '@/components/ui/card';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { Divider } from '@/components/ui/divider';
 import { Section } from '@/components/ui/section';
+import { StepProgress } from '@/components/ui/step-progress';
 import { Text } from '@/components/ui/text';
-import { SEVERITIES } from '@/constants/appearance';
+import { SEVERITIES, TICKET_STATUSES } from '@/constants/appearance';
 import { usePhotos } from '@/hooks/use-photos';
 import { useSession } from '@/hooks/use-session';
+import { TICKET_STATUS_ORDER } from '@/lib/ticket-state';
+
+const STATUS_LABELS = TICKET_STATUS_ORDER.map((status) => TICKET_STATUSES[status].label);
 
 /** Three photos of this size fit side by side on the narrowest phone. */
 const PHOTO_SIZE = 78;
@@ -23,7 +26,11 @@ export function TicketSummary({ ticket }: { ticket: Ticket }) {
   const photos = usePhotos(ticket);
   return (
     <Card>
-      <TicketProgress status={ticket.status} />
+      <StepProgress
+        label="Status"
+        steps={STATUS_LABELS}
+        currentIndex={TICKET_STATUS_ORDER.indexOf(ticket.status)}
+      />
       <ChipRow>
         <Chip {...SEVERITIES[ticket.severity]} />
         <Chip icon="person" tone="grey" label={describeAssignee(ticket, user.id)} />

@@ -10,7 +10,7 @@ export default function EditNameSheet() {
   return (
     <NameSheet
       title="Edit your name"
-      subtitle="Your crew sees it on the tools you hold"
+      subtitle="Shown on the tools you hold"
       field={{
         label: 'Your name',
         icon: 'person-outline',

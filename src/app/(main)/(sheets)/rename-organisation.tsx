@@ -10,7 +10,7 @@ export default function RenameOrganisationSheet() {
   return (
     <NameSheet
       title="Rename organisation"
-      subtitle="Shown in the app, in invites and on new labels"
+      subtitle="Shown in invites and on labels"
       field={{
         label: 'Organisation name',
         icon: 'business-outline',

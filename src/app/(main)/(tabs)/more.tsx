@@ -26,7 +26,7 @@ export default function MoreScreen() {
           <Row
             leading={<IconTile icon="time" tone="blue" />}
             title="My history"
-            subtitle="Check-outs, check-ins and reports"
+            subtitle="Your loans and reports"
             onPress={() => router.push('/history')}
           />
         </RowGroup>
