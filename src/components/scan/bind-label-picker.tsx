@@ -40,7 +40,9 @@ export function BindLabelPicker({ qrValue, onClose }: { qrValue: string; onClose
 
   function addTool() {
     onClose();
-    router.push({ pathname: '/admin/tools/new', params: { qrValue } });
+    // `useLocalSearchParams` decodes a second time, which would corrupt a label with "%20".
+    const params = { qrValue: encodeURIComponent(qrValue) };
+    router.push({ pathname: '/admin/tools/new', params });
   }
 
   return (
