@@ -70,7 +70,7 @@ test('user with the longest name', async ({ organisation, openPhone, captureScre
   await page.getByRole('button', { name: /^Deactivate / }).click();
   await captureScreen('user-deactivate-dialog');
 
-  await page.getByRole('button', { name: 'Deactivate', exact: true }).click();
+  await page.getByRole('button', { name: 'Deactivate user' }).click();
   await expect(page.getByRole('status')).toBeVisible();
   await expect(page.getByRole('status')).toBeHidden();
   await captureScreen('user-deactivated');

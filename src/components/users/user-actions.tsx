@@ -1,81 +1,33 @@
-import { useState } from 'react';
-
-import { getErrorMessage, hasErrorCode } from '@/api/errors';
-import type { UpdateUserRequest, User } from '@/api/generated';
+import type { User } from '@/api/generated';
 import { ErrorBanner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
-import { showToast } from '@/components/ui/toast';
 import { HeldToolsSheet } from '@/components/users/held-tools-sheet';
-import {
-  confirmDeactivation,
-  confirmDemotion,
-  confirmPromotion,
-} from '@/components/users/user-dialogs';
-import type { WriteFields } from '@/hooks/use-online-write';
-import { useSession } from '@/hooks/use-session';
-import { useToolLookup, useTools } from '@/hooks/use-tools';
-import { useUpdateUser } from '@/hooks/use-users';
+import { useUserActions } from '@/components/users/use-user-actions';
 
 export function UserActions({ user }: { user: User }) {
-  const isSelf = useSession().user.id === user.id;
-  const heldTools = useTools({ holderId: user.id });
-  const { pullTools } = useToolLookup();
-  const { mutate, reset, isPending, variables, error } = useUpdateUser(user.id);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const name = user.display_name;
-  const otherRole = user.role === 'admin' ? 'employee' : 'admin';
-
-  // The last tool can be checked in while the sheet is open.
-  if (isSheetOpen && heldTools.length === 0) setIsSheetOpen(false);
-
-  function saveUser(fields: WriteFields<UpdateUserRequest>, successTitle: string) {
-    mutate(fields, {
-      onSuccess: () => showToast({ kind: 'success', title: successTitle }),
-      onError: async (refusal) => {
-        if (hasErrorCode(refusal, 'user_holds_tools') && (await pullTools())) openSheet();
-      },
-    });
-  }
-
-  function openSheet() {
-    reset();
-    setIsSheetOpen(true);
-  }
-
-  async function changeRole() {
-    const confirmChange = otherRole === 'admin' ? confirmPromotion : confirmDemotion;
-    if (await confirmChange(user, isSelf)) {
-      saveUser({ role: otherRole }, `${name} is now an ${otherRole}`);
-    }
-  }
-
-  async function deactivateUser() {
-    if (heldTools.length > 0) return openSheet();
-    if (await confirmDeactivation(user, isSelf)) saveUser({ active: false }, `${name} deactivated`);
-  }
-
+  const actions = useUserActions(user);
   return (
     <>
-      <ErrorBanner message={error && getErrorMessage(error)} />
+      <ErrorBanner message={actions.errorMessage} />
       {user.active ? (
         <ButtonRow>
           <Button
-            label={`Make ${otherRole}`}
+            label={`Make ${actions.otherRole}`}
             variant="tinted"
             size="regular"
-            isLoading={isPending && 'role' in variables}
-            isDisabled={isPending && 'active' in variables}
-            onPress={changeRole}
+            isLoading={actions.isSavingRole}
+            isDisabled={actions.isSavingState}
+            onPress={actions.changeRole}
           />
           <Button
             label="Deactivate"
-            accessibilityLabel={`Deactivate ${name}`}
+            accessibilityLabel={`Deactivate ${user.display_name}`}
             variant="destructive"
             size="regular"
-            isLoading={isPending && 'active' in variables}
-            isDisabled={isPending && 'role' in variables}
-            onPress={deactivateUser}
+            isLoading={actions.isSavingState}
+            isDisabled={actions.isSavingRole}
+            onPress={actions.deactivateUser}
           />
         </ButtonRow>
       ) : (
@@ -83,13 +35,11 @@ export function UserActions({ user }: { user: User }) {
           label="Reactivate"
           variant="tinted"
           size="regular"
-          isLoading={isPending}
-          onPress={() => saveUser({ active: true }, `${name} can sign in again`)}
+          isLoading={actions.isSavingState}
+          onPress={actions.reactivateUser}
         />
       )}
-      {isSheetOpen && (
-        <HeldToolsSheet user={user} tools={heldTools} onClose={() => setIsSheetOpen(false)} />
-      )}
+      {actions.sheetProps && <HeldToolsSheet user={user} {...actions.sheetProps} />}
     </>
   );
 }

@@ -29,7 +29,7 @@ export function confirmDeactivation(user: User, isSelf: boolean): Promise<boolea
     message: isSelf
       ? "You'll be signed out, and only another admin can reactivate you."
       : "They'll be signed out and can't sign in until you reactivate them. Their history is kept.",
-    confirmLabel: 'Deactivate',
+    confirmLabel: 'Deactivate user',
     isDestructive: true,
   });
 }

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
 import type { InviteResult, Role } from '@/api/generated';
-import { InviteForm, type InviteFormValues } from '@/components/invites/invite-form';
+import { InviteForm } from '@/components/invites/invite-form';
 import { InviteResults } from '@/components/invites/invite-results';
+import type { InviteFormValues } from '@/components/invites/use-invite-form';
 import { goBack } from '@/components/nav/go-back';
 import { Header } from '@/components/nav/header';
 import { Screen } from '@/components/ui/screen';
