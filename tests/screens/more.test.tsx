@@ -60,6 +60,15 @@ describe('notifications', () => {
     expect(screen.getByRole('switch', { name })).not.toBeChecked();
   });
 
+  it('toggles a switch by a tap on its row', async () => {
+    await app.renderApp(user, '/more');
+
+    fireEvent.press(screen.getByText('Email updates'));
+    await advanceTime(100);
+
+    expect(screen.getByRole('switch', { name: 'Email updates' })).not.toBeChecked();
+  });
+
   it('restores a switch that cannot be saved', async () => {
     await app.renderApp(user, '/more');
     await app.setOnline(false);

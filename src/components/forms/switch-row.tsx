@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Switch } from 'react-native';
+import { Pressable, Switch } from 'react-native';
 
 import { Row } from '@/components/ui/row';
 import { FIXED_COLORS } from '@/constants/theme';
@@ -14,21 +14,30 @@ interface SwitchRowProps {
   isDisabled?: boolean;
 }
 
+/** The whole row is the touch target. Screen readers use the switch itself. */
 export function SwitchRow({ value, onChange, isDisabled = false, ...rowProps }: SwitchRowProps) {
   const theme = useTheme();
   return (
-    <Row
-      {...rowProps}
-      trailing={
-        <Switch
-          aria-label={rowProps.title}
-          value={value}
-          onValueChange={onChange}
-          disabled={isDisabled}
-          trackColor={{ false: theme.fieldBorder, true: theme.accent }}
-          thumbColor={FIXED_COLORS.white}
-        />
-      }
-    />
+    <Pressable
+      accessible={false}
+      importantForAccessibility="no"
+      tabIndex={-1}
+      disabled={isDisabled}
+      onPress={() => onChange(!value)}
+    >
+      <Row
+        {...rowProps}
+        trailing={
+          <Switch
+            aria-label={rowProps.title}
+            value={value}
+            onValueChange={onChange}
+            disabled={isDisabled}
+            trackColor={{ false: theme.fieldBorder, true: theme.accent }}
+            thumbColor={FIXED_COLORS.white}
+          />
+        }
+      />
+    </Pressable>
   );
 }
