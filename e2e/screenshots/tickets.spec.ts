@@ -1,3 +1,4 @@
+import { pressBack } from '../support/offline-steps';
 import { expect, test } from '../support/screenshot-fixtures';
 
 const TICKET_LIST_URL = /\/tickets\?/;
@@ -12,7 +13,7 @@ test('tickets: an admin lists, opens and resolves', async ({ demo, openPhone, ca
   await expect(page.getByText('reported this')).toBeVisible();
   await captureScreen('ticket-open');
 
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await pressBack(page);
   await page.getByRole('radio', { name: 'In progress' }).click();
   await page.getByRole('button', { name: 'Sparks from the motor' }).click();
   await page.getByRole('button', { name: 'Send comment' }).scrollIntoViewIfNeeded();
@@ -34,7 +35,7 @@ test('tickets: an employee follows their reports', async ({ demo, openPhone, cap
   await expect(page.getByText('closed this')).toBeVisible();
   await captureScreen('ticket-closed');
 
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await pressBack(page);
   await phone.goOffline();
   await page.getByRole('button', { name: 'Dust port is cracked' }).click();
   await expect(page.getByText("You're offline")).toBeVisible();

@@ -56,7 +56,7 @@ export default function QueueScreen() {
             icon="cloud-done-outline"
             tone="green"
             title="Nothing waiting to send"
-            message="With no signal, your check-outs, check-ins and reports wait here until you're back online."
+            message="Work you do without signal waits here until you're back online."
           />
         )}
       </ScreenBody>

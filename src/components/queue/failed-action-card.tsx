@@ -48,7 +48,7 @@ export function FailedActionCard({ item }: { item: QueueItem }) {
       )}
       {attachmentText !== null && (
         <View style={styles.attachments}>
-          <PhotoThumbnail photos={photos} size={SIZE.mainButton} showsCount />
+          <PhotoThumbnail photos={photos} size={SIZE.touchTarget} showsCount />
           <Text variant="caption" color="muted" style={styles.attachmentText}>
             {attachmentText}
           </Text>
@@ -60,6 +60,6 @@ export function FailedActionCard({ item }: { item: QueueItem }) {
 }
 
 const styles = StyleSheet.create({
-  attachments: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  attachments: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   attachmentText: { flex: 1 },
 });

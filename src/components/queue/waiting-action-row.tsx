@@ -2,13 +2,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { PhotoStrip } from '@/components/photos/photo-thumbnail';
 import { formatActionTime, formatAttempts } from '@/components/queue/queue-text';
-import { Chip, ChipRow } from '@/components/ui/chip';
-import { Row } from '@/components/ui/row';
+import { Chip } from '@/components/ui/chip';
+import { StatusRow } from '@/components/ui/status-row';
 import { Text } from '@/components/ui/text';
 import { IconTile } from '@/components/ui/tile';
 import { ACTION_KINDS, PENDING_SYNC } from '@/constants/appearance';
 import { SIZE, SPACING } from '@/constants/theme';
-import { useCompactLayout } from '@/hooks/use-compact-layout';
 import { useNow } from '@/hooks/use-now';
 import { useSyncStatus } from '@/hooks/use-sync-status';
 import { joinDetails } from '@/lib/text';
@@ -16,31 +15,29 @@ import type { QueueItem } from '@/sync/queue-items';
 
 export function WaitingActionRow({ item }: { item: QueueItem }) {
   const now = useNow();
-  const isCompact = useCompactLayout();
   const { isOnline } = useSyncStatus();
   const { action } = item;
   const { label, icon, tone } = ACTION_KINDS[action.kind];
   const photos = item.photoUris.map((uri) => ({ source: { uri } }));
   // The screen's offline banner already explains attempts that got no reply.
   const showsReason = isOnline || action.reply_count > 0;
-  const chip =
-    item.status === 'sending' && isOnline ? (
-      <Chip label="Sending…" tone="blue" />
-    ) : (
-      <Chip label={PENDING_SYNC.label} tone={PENDING_SYNC.tone} />
-    );
+  const isSending = item.status === 'sending' && isOnline;
 
   return (
     <View>
-      <Row
+      <StatusRow
         leading={<IconTile icon={icon} tone={tone} />}
         title={action.tool.name}
         subtitle={joinDetails(label, formatActionTime(action, now))}
-        trailing={isCompact ? null : chip}
-      />
-      {(isCompact || photos.length > 0 || action.attempts > 0) && (
+      >
+        {isSending ? (
+          <Chip label="Sending…" tone="blue" />
+        ) : (
+          <Chip label={PENDING_SYNC.label} tone={PENDING_SYNC.tone} />
+        )}
+      </StatusRow>
+      {(photos.length > 0 || action.attempts > 0) && (
         <View style={styles.details}>
-          {isCompact && <ChipRow>{chip}</ChipRow>}
           <PhotoStrip photos={photos} size={SIZE.touchTarget} />
           {action.attempts > 0 && (
             <Text variant="caption" color="muted">
@@ -56,7 +53,7 @@ export function WaitingActionRow({ item }: { item: QueueItem }) {
 const styles = StyleSheet.create({
   details: {
     gap: SPACING.sm,
-    marginTop: -SPACING.sm,
+    marginTop: -SPACING.xs,
     marginLeft: SIZE.tile + SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.md,

@@ -65,7 +65,7 @@ export function TimeZonePicker({ onClose }: { onClose: () => void }) {
   return (
     <PickerSheet
       title="Time zone"
-      subtitle="Times the morning digest"
+      subtitle="For the morning email digest"
       searchLabel="Search by city or country"
       query={query}
       onQueryChange={setQuery}

@@ -14,11 +14,13 @@ import { Banner, ErrorBanner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Section } from '@/components/ui/section';
 import { showToast } from '@/components/ui/toast';
-import { CONDITIONS, TOOL_STATUSES } from '@/constants/appearance';
+import { CONDITIONS } from '@/constants/appearance';
 import { MAX_LENGTH } from '@/constants/limits';
+import { useNow } from '@/hooks/use-now';
 import { useUpdateTicket } from '@/hooks/use-tickets';
 import { formatCount, joinDetails } from '@/lib/text';
 import { canConfirmGoodOnResolve, countOtherOpenTickets } from '@/lib/ticket-state';
+import { getToolAppearance } from '@/lib/tool-display';
 
 const conditionSchema = z.enum(['good', 'unconfirmed']);
 
@@ -63,6 +65,7 @@ function OtherTicketsNotice({ ticket }: { ticket: TicketDetail }) {
 }
 
 export function ResolveTicketForm({ ticket }: { ticket: TicketDetail }) {
+  const now = useNow();
   const updateTicket = useUpdateTicket(ticket);
   const canConfirmGood = canConfirmGoodOnResolve(ticket);
   const { control, handleSubmit, formState } = useForm({
@@ -71,11 +74,13 @@ export function ResolveTicketForm({ ticket }: { ticket: TicketDetail }) {
   });
   const { field, fieldState } = useController({ control, name: 'condition' });
   const { releaseGuard } = useDiscardGuard(formState.isDirty);
+  // The cache has the saved ticket before the sheet has closed, and its content must not jump.
+  const showsCondition = canConfirmGood || (ticket.status === 'resolved' && field.value !== null);
 
   function closeForm({ tool }: TicketDetail) {
     releaseGuard();
     goBack();
-    const message = joinDetails(tool.name, TOOL_STATUSES[tool.status].label);
+    const message = joinDetails(tool.name, getToolAppearance(tool, now).label);
     showToast({ kind: 'success', title: 'Ticket resolved', message });
   }
 
@@ -105,7 +110,7 @@ export function ResolveTicketForm({ ticket }: { ticket: TicketDetail }) {
       }
     >
       <OtherTicketsNotice ticket={ticket} />
-      {canConfirmGood && (
+      {showsCondition && (
         <Section title="Condition after repair">
           <ChoiceGroup
             label="Condition after repair"
