@@ -16,7 +16,7 @@ import { createUserApi } from './users';
 
 export type Api = ReturnType<typeof createApi>;
 
-/** Returns one function per endpoint, named after its operation id in `server/openapi.json`. */
+/** Returns a function per JSON endpoint, named after its operation id in `openapi.json`. */
 export function createApi(
   services: Pick<Services, 'api' | 'appendFile'>,
   options: ClientOptions = {},

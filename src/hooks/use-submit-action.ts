@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import type { ActionInput, SubmitOutcome } from '@/sync/submitter';
 
@@ -11,12 +11,23 @@ export function useSubmitAction() {
   const { user } = useSession();
   const [submittingCount, setSubmittingCount] = useState(0);
   const keptActionIds = useRef(new Map<string, string>());
+  const formSignal = useRef<AbortSignal>(undefined);
+
+  useEffect(() => {
+    const controller = new AbortController();
+    formSignal.current = controller.signal;
+    return () => controller.abort();
+  }, []);
 
   async function submitAction(input: ActionInput): Promise<SubmitOutcome> {
     setSubmittingCount((count) => count + 1);
     const draftKey = `${input.kind}/${input.toolId}`;
     const replacedActionId = keptActionIds.current.get(draftKey);
-    const outcome = await submitter.submitAction(input, { user, replacedActionId });
+    const outcome = await submitter.submitAction(input, {
+      user,
+      replacedActionId,
+      formSignal: formSignal.current,
+    });
     if (outcome.status === 'refused' && outcome.keptActionId !== null) {
       keptActionIds.current.set(draftKey, outcome.keptActionId);
     }

@@ -44,7 +44,6 @@ export function useToolCounts(): ToolCounts {
 export function useToolLookup() {
   const engine = useSyncEngine();
   return {
-    findById: (toolId: string) => engine.tools.getTool(toolId),
     findByLabel: (label: string) => engine.tools.findByLabel(label),
     findByTypedText: (text: string) => engine.tools.findByTypedText(text),
     /** Await it once before calling a label unknown. Resolves false if the pull failed. */

@@ -28,6 +28,8 @@ export interface SubmitContext {
   user: PendingAction['user'];
   /** The `keptActionId` of this form's previous, refused submission, which this one replaces. */
   replacedActionId?: string;
+  /** Aborted when the form closes; a refusal then goes to the queue and is announced. */
+  formSignal?: AbortSignal;
 }
 
 interface SubmitterOptions {
@@ -98,7 +100,7 @@ export class Submitter {
     }
 
     notifier.mutedIds.add(clientId);
-    await this.waitForReplay();
+    await this.waitForReplay(context.formSignal);
     notifier.mutedIds.delete(clientId);
 
     const action = queue.findAction(clientId);
@@ -135,16 +137,19 @@ export class Submitter {
   }
 
   /** Waits briefly when online, so that a refusal can show in the form that caused it. */
-  private async waitForReplay(): Promise<void> {
+  private async waitForReplay(formSignal?: AbortSignal): Promise<void> {
     const { isOnline } = this.options.store.getState();
     const replay = this.options.replayer.replayActions();
-    if (!isOnline) return;
+    if (!isOnline || formSignal?.aborted) return;
     await new Promise<void>((resolve) => {
-      const timer = setTimeout(resolve, REPLY_TIMEOUT_MS);
-      void replay.then(() => {
+      function stopWaiting(): void {
         clearTimeout(timer);
+        formSignal?.removeEventListener('abort', stopWaiting);
         resolve();
-      });
+      }
+      const timer = setTimeout(stopWaiting, REPLY_TIMEOUT_MS);
+      formSignal?.addEventListener('abort', stopWaiting);
+      void replay.then(stopWaiting);
     });
   }
 

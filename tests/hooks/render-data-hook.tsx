@@ -39,5 +39,5 @@ export async function createHookScenario() {
     return view;
   }
 
-  return { ...app, maya, luis, drill, renderDataHook };
+  return { ...app, maya, luis, drill, Providers, renderDataHook };
 }

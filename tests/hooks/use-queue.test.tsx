@@ -1,4 +1,5 @@
-import { act } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
+import { Button } from 'react-native';
 
 import {
   useFailureNotices,
@@ -8,8 +9,8 @@ import {
 } from '@/hooks/use-queue';
 import { useSubmitAction } from '@/hooks/use-submit-action';
 
-import { advanceTime } from '../support/render-app';
-import { buildCheckOut, buildFaultyCheckIn } from '../sync/scenario';
+import { advanceTime, pressButton } from '../support/render-app';
+import { buildCheckOut, buildFaultyCheckIn, CHECK_OUT_ROUTE } from '../sync/scenario';
 
 import { createHookScenario } from './render-data-hook';
 
@@ -54,4 +55,30 @@ it('sends a converted action at once', async () => {
 
   expect(database.tickets).toHaveLength(1);
   expect(result.current.queue).toEqual([]);
+});
+
+it('announces a refusal that arrives just after the user has dismissed the form', async () => {
+  const { fakeApi, drill, luis, Providers } = await createHookScenario();
+  const onFailure = jest.fn();
+  function Form() {
+    const { submitAction } = useSubmitAction();
+    return <Button title="Confirm" onPress={() => submitAction(buildCheckOut(drill))} />;
+  }
+  function App({ isFormOpen }: { isFormOpen: boolean }) {
+    useFailureNotices(onFailure);
+    return isFormOpen && <Form />;
+  }
+  render(<App isFormOpen />, { wrapper: Providers });
+  await advanceTime(100);
+  fakeApi.applyAction({ ...buildCheckOut(drill), user: luis });
+  fakeApi.overrideRoute(
+    CHECK_OUT_ROUTE,
+    (_, runRoute) => new Promise((resolve) => setTimeout(() => resolve(runRoute()), 1000)),
+  );
+  await pressButton(/confirm/i);
+
+  screen.rerender(<App isFormOpen={false} />);
+  await advanceTime(1000);
+
+  expect(onFailure).toHaveBeenCalledTimes(1);
 });
