@@ -1,6 +1,8 @@
+import { StyleSheet, View } from 'react-native';
+
 import { PhotoThumbnail } from '@/components/photos/photo-thumbnail';
 import { openTool } from '@/components/tools/open-tool';
-import { Chip, ChipRow } from '@/components/ui/chip';
+import { Chip } from '@/components/ui/chip';
 import { SpringPressable } from '@/components/ui/spring-pressable';
 import { Text } from '@/components/ui/text';
 import { TimelineItem, TimelineNote } from '@/components/ui/timeline-item';
@@ -61,10 +63,14 @@ export function EventItem({ event, layout, isLast }: EventProps & { isLast: bool
       )}
       {event.note ? <TimelineNote text={event.note} /> : null}
       {event.is_pending && (
-        <ChipRow>
+        <View style={styles.pending}>
           <Chip {...PENDING_SYNC} />
-        </ChipRow>
+        </View>
       )}
     </TimelineItem>
   );
 }
+
+const styles = StyleSheet.create({
+  pending: { alignItems: 'flex-start', marginTop: SPACING.xs },
+});

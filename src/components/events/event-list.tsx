@@ -53,14 +53,18 @@ export function EventList({
       )}
       ListHeaderComponent={children ? <View style={styles.header}>{children}</View> : null}
       ListEmptyComponent={
-        query.data ? (
+        query.data && (
           <EmptyState
             icon="time-outline"
             title={emptyTitle}
             message={emptyMessage}
             action={emptyAction}
           />
-        ) : (
+        )
+      }
+      // A footer, so that pending events alone do not pass for the whole history.
+      ListFooterComponent={
+        query.data ? null : (
           <LoadFallback subject="the history" error={query.error} onRetry={query.refetch} />
         )
       }

@@ -23,6 +23,7 @@ export function List<Item extends { id: string }>({
   onRefresh,
   isLoadingMore = false,
   scrollResetKey,
+  ListFooterComponent,
   ...props
 }: ListProps<Item>) {
   const theme = useTheme();
@@ -51,7 +52,9 @@ export function List<Item extends { id: string }>({
         ListFooterComponent={
           isLoadingMore ? (
             <ActivityIndicator aria-label="Loading" color={theme.accent} style={styles.spinner} />
-          ) : null
+          ) : (
+            ListFooterComponent
+          )
         }
         {...props}
       />
