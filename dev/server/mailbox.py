@@ -1,7 +1,6 @@
 """A local SMTP server that keeps each mail in memory and delivers none."""
 
 import re
-import socket
 from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
@@ -9,6 +8,8 @@ from email import message_from_bytes, policy
 
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import SMTP, Envelope, Session
+
+from dev.server.processes import find_free_port
 
 HOST = "127.0.0.1"
 
@@ -50,10 +51,9 @@ def parse_mail(envelope: Envelope) -> Mail:
 
 
 @contextmanager
-def run_mailbox() -> Iterator[Mailbox]:
+def run_mailbox(port: int | None = None) -> Iterator[Mailbox]:
     # Controller connects to its own port to test it, and so cannot be given port 0.
-    with socket.create_server((HOST, 0)) as probe:
-        mailbox = Mailbox(port=probe.getsockname()[1])
+    mailbox = Mailbox(port or find_free_port())
     controller = Controller(mailbox, hostname=HOST, port=mailbox.port, server_hostname="localhost")
     controller.start()
     try:

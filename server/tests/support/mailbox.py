@@ -1,10 +1,11 @@
 import email.policy
 import re
-import socket
 from contextlib import contextmanager
 from email import message_from_bytes
 
 from aiosmtpd.controller import Controller
+
+from dev.server.processes import WAIT_TIMEOUT_SECONDS
 
 
 class Mailbox:
@@ -41,14 +42,15 @@ class Mailbox:
         return "250 OK"
 
 
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]
-
-
 @contextmanager
-def run_smtp_server(mailbox):
-    controller = Controller(mailbox, hostname="127.0.0.1", port=mailbox.port)
+def run_smtp_server(mailbox, **options):
+    controller = Controller(
+        mailbox,
+        hostname="127.0.0.1",
+        port=mailbox.port,
+        ready_timeout=WAIT_TIMEOUT_SECONDS,
+        **options,
+    )
     controller.start()
     try:
         yield mailbox
