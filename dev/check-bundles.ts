@@ -4,6 +4,7 @@ import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+const API_URL = 'https://pegboard.example';
 const OUTPUT_DIRECTORY = 'build/bundles';
 const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|tests|e2e|benchmarks|node_modules\/react-native-web)\//;
 
@@ -11,8 +12,8 @@ interface ExportMetadata {
   fileMetadata: Record<'android' | 'ios', { bundle: string }>;
 }
 
-function readOutput<Content>(fileName: string): Content {
-  return JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, fileName), 'utf8'));
+function readOutput(fileName: string): string {
+  return readFileSync(path.join(OUTPUT_DIRECTORY, fileName), 'utf8');
 }
 
 function exportBundles(): void {
@@ -20,15 +21,18 @@ function exportBundles(): void {
   // The Hermes compiler has no binary for Linux on Arm.
   if (process.platform === 'linux' && process.arch === 'arm64') options.push('--no-bytecode');
   execFileSync('npm', ['run', '-s', 'expo', '--', 'export', ...options], {
-    env: { ...process.env, EXPO_PUBLIC_API_URL: 'https://pegboard.example' },
+    env: { ...process.env, EXPO_PUBLIC_API_URL: API_URL },
     stdio: 'inherit',
   });
 }
 
 exportBundles();
-const { fileMetadata } = readOutput<ExportMetadata>('metadata.json');
+const { fileMetadata }: ExportMetadata = JSON.parse(readOutput('metadata.json'));
 for (const platform of ['android', 'ios'] as const) {
-  const { sources } = readOutput<{ sources: string[] }>(`${fileMetadata[platform].bundle}.map`);
+  const { bundle } = fileMetadata[platform];
+  assert(readOutput(bundle).includes(API_URL), `The ${platform} bundle lacks EXPO_PUBLIC_API_URL`);
+
+  const { sources }: { sources: string[] } = JSON.parse(readOutput(`${bundle}.map`));
   assert(sources.includes('/src/root.tsx'), `The ${platform} source map lacks /src/root.tsx`);
   assert.deepEqual(
     sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source)),
