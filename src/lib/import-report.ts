@@ -21,7 +21,7 @@ export function getColumnTitle({ header, letter }: ImportColumn): string {
 }
 
 export function formatSampleValues({ sample_values: values }: ImportColumn): string {
-  return values.join(' · ') || 'No values';
+  return [...new Set(values)].join(' · ') || 'No values';
 }
 
 export function hasChanges(report: ImportReport): boolean {

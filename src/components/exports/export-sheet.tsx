@@ -95,7 +95,7 @@ export function ExportSheet({ resource, filter = {}, onClose }: ExportSheetProps
           tone="amber"
           icon="information-circle"
           title="Too large for an Excel file"
-          message="CSV has no limit, and Excel can open it."
+          message="Export it as CSV, or filter Activity first."
         />
       )}
       <ChoiceGroup

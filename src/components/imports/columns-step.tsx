@@ -21,18 +21,7 @@ export function ColumnsStep({ flow, draft }: ImportStepProps) {
     <>
       <ScreenBody>
         <MappingBanner draft={draft} />
-        {report.sheet_name !== null && report.sheet_names.length > 1 && (
-          <Section title="Sheet to import">
-            <FilterPills
-              label="Sheet to import"
-              options={report.sheet_names.map((name) => ({ value: name, label: name }))}
-              value={flow.pendingOptions?.sheet_name ?? report.sheet_name}
-              onChange={(name) =>
-                flow.changeOptions({ sheet_name: name, column_mapping: undefined })
-              }
-            />
-          </Section>
-        )}
+        <TableOptions flow={flow} draft={draft} />
         <RowGroup>
           {IMPORT_FIELDS.map((description) => (
             <FieldRow
@@ -55,18 +44,6 @@ export function ColumnsStep({ flow, draft }: ImportStepProps) {
             </Card>
           </Section>
         )}
-        <RowGroup>
-          <SwitchRow
-            title="The file has headings"
-            subtitle={
-              report.header_row_number
-                ? `Found in row ${report.header_row_number}`
-                : 'Every row is a tool'
-            }
-            value={(flow.pendingOptions ?? draft.options).has_header ?? true}
-            onChange={(hasHeader) => flow.changeOptions({ has_header: hasHeader })}
-          />
-        </RowGroup>
       </ScreenBody>
       <ImportFooter
         flow={flow}
@@ -74,6 +51,37 @@ export function ColumnsStep({ flow, draft }: ImportStepProps) {
         isDisabled={!canIdentifyTools(mapping)}
         onPress={flow.openReview}
       />
+    </>
+  );
+}
+
+/** Where the table is: its sheet, and whether it starts with a header row. */
+function TableOptions({ flow, draft }: ImportStepProps) {
+  const { report } = draft;
+  return (
+    <>
+      {report.sheet_name !== null && report.sheet_names.length > 1 && (
+        <Section title="Sheet to import">
+          <FilterPills
+            label="Sheet to import"
+            options={report.sheet_names.map((name) => ({ value: name, label: name }))}
+            value={flow.pendingOptions?.sheet_name ?? report.sheet_name}
+            onChange={(name) => flow.changeOptions({ sheet_name: name, column_mapping: undefined })}
+          />
+        </Section>
+      )}
+      <RowGroup>
+        <SwitchRow
+          title="The file has headings"
+          subtitle={
+            report.header_row_number
+              ? `Row ${report.header_row_number} is not a tool`
+              : 'Every row is a tool'
+          }
+          value={(flow.pendingOptions ?? draft.options).has_header ?? true}
+          onChange={(hasHeader) => flow.changeOptions({ has_header: hasHeader })}
+        />
+      </RowGroup>
     </>
   );
 }
@@ -90,7 +98,7 @@ function MappingBanner({ draft }: { draft: ImportDraft }) {
         tone="amber"
         icon="help-circle"
         title="Which column has the names?"
-        message="Tap Name to choose it. If your first row is a tool, turn off headings below."
+        message="Tap Name below to choose it."
       />
     );
   }

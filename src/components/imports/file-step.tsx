@@ -17,7 +17,7 @@ export function FileStep({ flow }: { flow: ImportFlow }) {
           <Row
             leading={<IconTile icon="document-text" tone="green" />}
             title="Use the list you have"
-            subtitle={`Excel or CSV with one tool a row, up to ${formatCount(IMPORT_LIMITS.rowCount, 'row')} and ${IMPORT_LIMITS.megabyteCount} MB`}
+            subtitle={`Excel or CSV, up to ${formatCount(IMPORT_LIMITS.rowCount, 'row')} and ${IMPORT_LIMITS.megabyteCount} MB`}
           />
           <Row
             leading={<IconTile icon="pricetag" tone="blue" />}

@@ -72,7 +72,7 @@ function MessageRow({ item }: { item: MessageItem }) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.md },
+  header: { gap: SPACING.lg },
   section: { paddingTop: SPACING.lg },
   row: {
     flexDirection: 'row',

@@ -32,7 +32,10 @@ export function useImportFlow() {
         setDraft({
           step,
           report,
-          options: { ...options, column_mapping: getColumnMapping(report) },
+          options: {
+            ...options,
+            column_mapping: options.column_mapping ?? getColumnMapping(report),
+          },
         }),
     });
   }

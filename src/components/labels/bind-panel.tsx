@@ -31,6 +31,7 @@ export function BindPanel({ queue, tool, onChangeTool }: BindPanelProps) {
   return (
     <View style={[styles.panel, { paddingBottom: insets.bottom }]}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <BindStatus queue={queue} />
         <ProgressBar
           label={isSaving ? 'Saving…' : progressText}
           fraction={boundCount / (boundCount + waitingCount)}
@@ -40,7 +41,6 @@ export function BindPanel({ queue, tool, onChangeTool }: BindPanelProps) {
           title={tool.name}
           subtitle={joinDetails(tool.asset_tag, tool.location, tool.serial_number)}
         />
-        <BindStatus queue={queue} />
         <ButtonRow>
           <Button
             label="Other tool"

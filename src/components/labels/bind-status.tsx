@@ -1,5 +1,6 @@
 import type { BindQueue } from '@/components/labels/use-bind-queue';
 import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useSyncStatus } from '@/hooks/use-sync-status';
@@ -30,8 +31,8 @@ export function BindStatus({ queue }: { queue: BindQueue }) {
   if (!lastBoundTool) return null;
   return (
     <Banner tone="green" icon="checkmark-circle" title={`${lastBoundTool.asset_tag} is labelled`}>
-      <IconButton
-        icon="arrow-undo"
+      <Button
+        size="regular"
         label="Undo"
         variant="plain"
         isDisabled={queue.isSaving}

@@ -15,7 +15,13 @@ export function LabelSample({ tool }: { tool?: Pick<Tool, 'name' | 'asset_tag'> 
       <View style={styles.label}>
         <Ionicons name="qr-code-sharp" size={84} color={FIXED_COLORS.black} />
         <View style={styles.texts}>
-          <Text allowFontScaling={false} numberOfLines={1} style={styles.tag}>
+          <Text
+            allowFontScaling={false}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            minimumFontScale={0.4}
+            style={styles.tag}
+          >
             {tool?.asset_tag ?? 'PB-…'}
           </Text>
           {tool && (

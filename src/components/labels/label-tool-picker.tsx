@@ -1,14 +1,12 @@
 import { useDeferredValue, useState } from 'react';
 
 import type { Tool } from '@/api/generated';
+import { CheckboxRow } from '@/components/forms/checkbox-row';
 import { PickerSheet } from '@/components/nav/picker-sheet';
 import { ToolTile } from '@/components/tools/tool-tile';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Icon } from '@/components/ui/icon';
-import { Row } from '@/components/ui/row';
-import { triggerSelectionHaptic } from '@/device/haptics';
 import { useTools } from '@/hooks/use-tools';
 import { formatNumber, joinDetails } from '@/lib/text';
 
@@ -25,7 +23,6 @@ export function LabelToolPicker({ onConfirm, onClose }: LabelToolPickerProps) {
   const areAllSelected = tools.length > 0 && tools.every((tool) => selection.has(tool.id));
 
   function setSelected(changedTools: readonly Tool[], isSelected: boolean) {
-    triggerSelectionHaptic();
     const newSelection = new Map(selection);
     for (const tool of changedTools) {
       if (isSelected) newSelection.set(tool.id, tool);
@@ -45,9 +42,15 @@ export function LabelToolPicker({ onConfirm, onClose }: LabelToolPickerProps) {
       items={tools}
       renderRow={(tool) => (
         <CheckboxRow
-          tool={tool}
-          isSelected={selection.has(tool.id)}
-          onChange={(isSelected) => setSelected([tool], isSelected)}
+          leading={<ToolTile tool={tool} tone={selection.has(tool.id) ? 'blue' : 'grey'} />}
+          title={tool.name}
+          subtitle={joinDetails(
+            tool.asset_tag,
+            tool.location,
+            tool.qr_value === null && 'No label yet',
+          )}
+          isChecked={selection.has(tool.id)}
+          onChange={(isChecked) => setSelected([tool], isChecked)}
         />
       )}
       emptyState={
@@ -72,36 +75,6 @@ export function LabelToolPicker({ onConfirm, onClose }: LabelToolPickerProps) {
           />
         </ButtonRow>
       }
-    />
-  );
-}
-
-interface CheckboxRowProps {
-  tool: Tool;
-  isSelected: boolean;
-  onChange: (isSelected: boolean) => void;
-}
-
-function CheckboxRow({ tool, isSelected, onChange }: CheckboxRowProps) {
-  return (
-    <Row
-      role="checkbox"
-      aria-checked={isSelected}
-      leading={<ToolTile tool={tool} tone={isSelected ? 'blue' : 'grey'} />}
-      title={tool.name}
-      subtitle={joinDetails(
-        tool.asset_tag,
-        tool.location,
-        tool.qr_value === null && 'No label yet',
-      )}
-      trailing={
-        <Icon
-          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-          size={26}
-          color={isSelected ? 'blue' : 'muted'}
-        />
-      }
-      onPress={() => onChange(!isSelected)}
     />
   );
 }

@@ -31,7 +31,8 @@ export function SheetOptions({ batch, onChange }: SheetOptionsProps) {
       <View>
         <Text variant="subheading">{LABEL_SHEETS[sheet].description}</Text>
         <Text variant="caption" color="muted">
-          {isRoll ? 'One label a page' : 'Partly used sheet? Tap its first free label.'}
+          Print at actual size (100%).
+          {!isRoll && ' On a partly used sheet, tap the first free label.'}
         </Text>
       </View>
       {isRoll ? (
@@ -42,9 +43,6 @@ export function SheetOptions({ batch, onChange }: SheetOptionsProps) {
           onStartChange={(startIndex) => onChange({ sheet, startIndex, offset })}
         />
       )}
-      <Text variant="caption" color="muted">
-        Print at actual size (100%), not “fit to page”.
-      </Text>
     </>
   );
 }

@@ -1,10 +1,11 @@
 import { View } from 'react-native';
 
+import type { Tool } from '@/api/generated';
 import { RadioButton } from '@/components/forms/radio-button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { LABEL_SHEETS } from '@/constants/label-sheets';
-import { FIXED_COLORS, SHADOW, SIZE, SPACING } from '@/constants/theme';
+import { FIXED_COLORS, type ForegroundColor, SHADOW, SIZE, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/use-theme';
 import type { LabelBatch } from '@/lib/label-batch';
 
@@ -47,7 +48,6 @@ function LabelCell({ batch, rowIndex, columnIndex, onStartChange }: LabelCellPro
   const cellIndex = rowIndex * LABEL_SHEETS[batch.sheet].columnCount + columnIndex;
   const labelIndex = cellIndex - batch.startIndex;
   const kind = getCellKind(labelIndex, batch.labelCount);
-  const color = kind === 'first' ? 'white' : 'blue';
   return (
     <RadioButton
       label={`Row ${rowIndex + 1}, column ${columnIndex + 1}`}
@@ -56,21 +56,29 @@ function LabelCell({ batch, rowIndex, columnIndex, onStartChange }: LabelCellPro
       style={[styles.cell, styles[kind]]}
     >
       {(kind === 'first' || kind === 'printed') && (
-        <>
-          <Icon name="qr-code-sharp" size={18} color={color} />
-          <Text
-            variant="chip"
-            color={color}
-            numberOfLines={1}
-            ellipsizeMode="head"
-            allowFontScaling={false}
-            style={styles.tag}
-          >
-            {batch.tools?.[labelIndex]?.asset_tag ?? 'Blank'}
-          </Text>
-        </>
+        <CellContent tool={batch.tools?.[labelIndex]} color={kind === 'first' ? 'white' : 'blue'} />
       )}
     </RadioButton>
+  );
+}
+
+function CellContent({ tool, color }: { tool: Tool | undefined; color: ForegroundColor }) {
+  const styles = useStyles();
+  const textProps = { color, numberOfLines: 1, allowFontScaling: false };
+  return (
+    <>
+      <Icon name="qr-code-sharp" size={22} color={color} />
+      <View style={styles.texts}>
+        <Text variant="captionStrong" {...textProps}>
+          {tool?.asset_tag ?? 'Blank'}
+        </Text>
+        {tool && (
+          <Text variant="caption" {...textProps}>
+            {tool.name}
+          </Text>
+        )}
+      </View>
+    </>
   );
 }
 
@@ -104,5 +112,5 @@ const useStyles = createThemedStyles((theme) => ({
   first: { backgroundColor: FIXED_COLORS.brand },
   printed: { backgroundColor: theme.tint.blue },
   free: { backgroundColor: theme.inset },
-  tag: { flex: 1 },
+  texts: { flex: 1 },
 }));

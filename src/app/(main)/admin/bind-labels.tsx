@@ -19,7 +19,7 @@ export default function BindLabelsScreen() {
   if (!tool) return <BindSummary queue={queue} />;
   return (
     <ScannerView
-      hint="Scan this tool's new label"
+      hint="Scan a label for the tool below"
       isPaused={isPickerOpen}
       onScan={queue.bindLabel}
       header={

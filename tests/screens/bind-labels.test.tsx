@@ -1,0 +1,101 @@
+import { act, screen } from '@testing-library/react-native';
+
+import type { Tool } from '@/api/generated';
+
+import { advanceTime, createTestApp, pressButton, type TestApp } from '../support/render-app';
+
+const ROUTE = 'PATCH /tools/{tool_id}';
+
+let app: TestApp;
+let drill: Tool;
+let ladder: Tool;
+
+beforeEach(async () => {
+  app = createTestApp();
+  const admin = app.database.addUser({ role: 'admin' });
+  app.database.addTool({ name: 'Circular Saw', qr_value: 'TAKEN' });
+  drill = app.database.addTool({ name: 'Impact Drill', asset_tag: 'D-01', qr_value: null });
+  ladder = app.database.addTool({ name: 'Step Ladder', asset_tag: 'L-06', qr_value: null });
+  await app.renderApp(admin, '/admin/bind-labels');
+});
+
+async function scanLabel(value: string) {
+  await app.services.camera.scanCode(value);
+  await advanceTime(100);
+}
+
+function getQrValue(tool: Tool) {
+  return app.database.tools.get(tool.id)?.qr_value;
+}
+
+it('binds each scan to the next unlabelled tool', async () => {
+  await scanLabel('A');
+  await scanLabel('B');
+
+  expect([drill, ladder].map(getQrValue)).toEqual(['A', 'B']);
+  expect(screen.getByText('Every tool has a label')).toBeOnTheScreen();
+});
+
+it('binds a label once while it stays in view', async () => {
+  await scanLabel('A');
+  await scanLabel('A');
+
+  expect(app.fakeApi.listRequests(ROUTE)).toHaveLength(1);
+});
+
+it('returns to a skipped tool at the end', async () => {
+  await pressButton('Skip');
+  await scanLabel('A');
+
+  await pressButton('Go back to skipped');
+  await scanLabel('B');
+
+  expect([drill, ladder].map(getQrValue)).toEqual(['B', 'A']);
+});
+
+it('binds the tool that was chosen out of order', async () => {
+  await pressButton('Other tool');
+  await pressButton('Step Ladder');
+
+  await scanLabel('A');
+
+  expect([drill, ladder].map(getQrValue)).toEqual([null, 'A']);
+});
+
+it('removes the last label and shows its tool again on Undo', async () => {
+  await scanLabel('A');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByText('Impact Drill')).toBeOnTheScreen();
+  expect(getQrValue(drill)).toBeNull();
+});
+
+it("stays on the tool when the user declines to move another tool's label", async () => {
+  await scanLabel('TAKEN');
+
+  await pressButton('Cancel');
+
+  expect(screen.getByText('Impact Drill')).toBeOnTheScreen();
+  expect(getQrValue(drill)).toBeNull();
+});
+
+it('keeps the tool on screen when another admin adds one that sorts first', async () => {
+  app.database.addTool({ name: 'Angle Grinder', qr_value: null });
+  act(() => app.fakeApi.announceChange());
+  await advanceTime(2000);
+
+  await scanLabel('A');
+
+  expect(getQrValue(drill)).toBe('A');
+});
+
+it('saves a failed scan on Try again', async () => {
+  await app.setOnline(false);
+  await scanLabel('A');
+  await app.setOnline(true);
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('D-01 is labelled')).toBeOnTheScreen();
+});
