@@ -13,7 +13,9 @@ const NAMED_DAYS = new Map([
 
 /** The time of day in the format of the phone's locale: "7:12 AM" or "07:12". */
 export function formatTime(instant: Instant): string {
-  return new Date(instant).toLocaleTimeString([], { hour: 'numeric', minute: '2-digit' });
+  const text = new Date(instant).toLocaleTimeString([], { hour: 'numeric', minute: '2-digit' });
+  // A no-break space keeps "AM" on the line of its time.
+  return text.replace(/\s/g, '\u00a0');
 }
 
 /** "Jul 12", with the year when it differs from that of `now`. */

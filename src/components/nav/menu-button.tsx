@@ -16,8 +16,15 @@ export interface MenuItem {
   onSelect: () => void;
 }
 
+interface MenuButtonProps {
+  title: string;
+  items: readonly MenuItem[];
+  /** True while the selected item waits for the server. */
+  isBusy?: boolean;
+}
+
 /** A header's "more" button and the sheet of actions that it opens. Hidden without `items`. */
-export function MenuButton({ title, items }: { title: string; items: readonly MenuItem[] }) {
+export function MenuButton({ title, items, isBusy }: MenuButtonProps) {
   const [isOpen, setIsOpen] = useState(false);
   if (items.length === 0) return null;
 
@@ -28,7 +35,12 @@ export function MenuButton({ title, items }: { title: string; items: readonly Me
 
   return (
     <>
-      <IconButton icon="ellipsis-horizontal" label="More actions" onPress={() => setIsOpen(true)} />
+      <IconButton
+        icon="ellipsis-horizontal"
+        label="More actions"
+        isLoading={isBusy}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <OverlaySheet title={title} onClose={() => setIsOpen(false)}>
           <RowGroup>

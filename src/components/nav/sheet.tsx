@@ -61,7 +61,7 @@ export function Sheet({
             ref={scrollRef}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[styles.content, !footer && styles.withoutFooter]}
           >
             {children}
           </ScrollView>
@@ -92,6 +92,7 @@ const useStyles = createThemedStyles((theme) => ({
   },
   fullHeight: { flex: 1 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+  withoutFooter: { paddingBottom: SPACING.lg },
   footer: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,

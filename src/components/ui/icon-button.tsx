@@ -1,9 +1,9 @@
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/icon';
 import { SpringPressable } from '@/components/ui/spring-pressable';
 import { FIXED_COLORS, RADIUS, SIZE, type ForegroundColor } from '@/constants/theme';
-import { createThemedStyles } from '@/hooks/use-theme';
+import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 
 const ICON_COLORS = {
   tinted: 'blue',
@@ -20,6 +20,7 @@ interface IconButtonProps {
   onPress: () => void;
   /** `scrim` is for use over the camera preview or a photo. */
   variant?: keyof typeof ICON_COLORS;
+  isLoading?: boolean;
   isDisabled?: boolean;
 }
 
@@ -28,18 +29,26 @@ export function IconButton({
   label,
   onPress,
   variant = 'neutral',
+  isLoading = false,
   isDisabled = false,
 }: IconButtonProps) {
+  const theme = useTheme();
   const styles = useStyles();
+  const color = ICON_COLORS[variant];
   return (
     <SpringPressable
       aria-label={label}
-      disabled={isDisabled}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
       onPress={() => onPress()}
       style={[styles.touchTarget, isDisabled && styles.disabled]}
     >
       <View style={[styles.shape, styles[variant]]}>
-        <Icon name={icon} size={22} color={ICON_COLORS[variant]} />
+        {isLoading ? (
+          <ActivityIndicator aria-hidden color={theme.foreground[color]} />
+        ) : (
+          <Icon name={icon} size={22} color={color} />
+        )}
       </View>
     </SpringPressable>
   );

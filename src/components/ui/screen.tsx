@@ -48,13 +48,21 @@ export function ScreenBody({ onRefresh, children }: PropsWithChildren<ScreenBody
   );
 }
 
+interface ScreenFooterProps {
+  /** True on a tab, where the tab bar already clears the home bar. */
+  isAboveTabBar?: boolean;
+}
+
 /** The main actions, pinned above the home bar or the keyboard. */
-export function ScreenFooter({ children }: PropsWithChildren) {
+export function ScreenFooter({
+  isAboveTabBar = false,
+  children,
+}: PropsWithChildren<ScreenFooterProps>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
-      <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
+      <View style={[styles.footer, !isAboveTabBar && { paddingBottom: insets.bottom }]}>
         <View style={styles.footerContent}>{children}</View>
       </View>
     </KeyboardStickyView>
