@@ -65,7 +65,7 @@ export function ColleagueList({ selectedId, onSelect, includesSelf = false }: Co
             icon="search"
             tone="grey"
             title="Nobody by that name"
-            message="Check the spelling, or try their first name."
+            message="Check the spelling and try again."
           />
         }
       />

@@ -71,6 +71,7 @@ export function MarkFoundSheet({ tool: cachedTool }: { tool: Tool }) {
     <ToolSheet
       tool={tool}
       title={`Found ${tool.name}?`}
+      detail={tool.category}
       footer={
         <>
           <ErrorBanner message={errorMessage} />
@@ -80,12 +81,12 @@ export function MarkFoundSheet({ tool: cachedTool }: { tool: Tool }) {
             isLoading={isSubmitting}
             onPress={submitForm}
           />
-          <CustodyStepButton tool={tool} isDisabled={isSubmitting} />
         </>
       }
     >
       <MissingBanner missingSince={tool.missing_since} message={destinationText} />
       <NoteField control={control} name="note" label="Where was it? (optional)" />
+      <CustodyStepButton tool={tool} isDisabled={isSubmitting} />
     </ToolSheet>
   );
 }

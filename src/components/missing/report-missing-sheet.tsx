@@ -46,8 +46,8 @@ export function ReportMissingSheet({ tool: cachedTool }: { tool: Tool }) {
   return (
     <ToolSheet
       tool={tool}
-      title={`Report ${tool.name} missing`}
-      detail={tool.holder_name}
+      title="Report missing"
+      detail={tool.name}
       footer={
         <>
           <ErrorBanner message={errorMessage} />
@@ -67,7 +67,7 @@ export function ReportMissingSheet({ tool: cachedTool }: { tool: Tool }) {
         control={control}
         name="note"
         label="Where was it last seen?"
-        placeholder="A job, a van, a day"
+        placeholder="For example, in van 3 on Monday"
       />
     </ToolSheet>
   );

@@ -15,7 +15,7 @@ import { formatDuration } from '@/lib/dates';
 
 function describeWriteOff({ holder_name: holderName }: Tool): string {
   const checkInText = holderName === null ? '' : `checked in for ${holderName} and `;
-  return `The tool is ${checkInText}retired, even if it turns up later. Its history is kept.`;
+  return `It will be ${checkInText}retired for good. Its history is kept.`;
 }
 
 export function WriteOffSheet({ tool: cachedTool }: { tool: Tool }) {

@@ -7,9 +7,9 @@ import { LoadFallback } from '@/components/status/load-fallback';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { CardList } from '@/components/ui/list';
-import { ScreenBody } from '@/components/ui/screen';
+import { ScreenBody, ScreenFooter } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
-import { CONTENT_COLUMN, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import { useSyncNow, useSyncStatus } from '@/hooks/use-sync-status';
 import { isToolMissing } from '@/lib/tool-state';
 
@@ -23,7 +23,7 @@ function NoHeldTools() {
     <EmptyState
       icon="briefcase-outline"
       title="You have no tools checked out"
-      message="Scan a tool's label to take it with you."
+      message="Scan a label to check one out."
       action={{ label: 'Scan a tool', icon: 'scan', onPress: () => router.navigate('/scan') }}
     />
   );
@@ -70,17 +70,17 @@ export function MyToolList({ heldTools, offeredTools }: MyToolListProps) {
         onRefresh={syncNow}
       />
       {returnableIds.length > 1 && (
-        <View style={styles.footer}>
+        <ScreenFooter isAboveTabBar>
           <Button
             label="Return all"
-            icon="albums"
+            icon="arrow-undo"
             variant="tinted"
             size="regular"
             onPress={() =>
               router.push({ pathname: '/return-all', params: { toolIds: returnableIds.join(',') } })
             }
           />
-        </View>
+        </ScreenFooter>
       )}
     </>
   );
@@ -88,5 +88,4 @@ export function MyToolList({ heldTools, offeredTools }: MyToolListProps) {
 
 const styles = StyleSheet.create({
   offers: { gap: SPACING.lg, paddingBottom: SPACING.sm },
-  footer: { ...CONTENT_COLUMN, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 });

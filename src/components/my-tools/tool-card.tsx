@@ -11,10 +11,11 @@ import { Chevron, RowContent } from '@/components/ui/row';
 import { SpringPressable } from '@/components/ui/spring-pressable';
 import { PENDING_SYNC, TOOL_STATUSES } from '@/constants/appearance';
 import { SPACING } from '@/constants/theme';
+import { useCompactLayout } from '@/hooks/use-compact-layout';
 import { useNow } from '@/hooks/use-now';
 import { useSession } from '@/hooks/use-session';
 import { useIsToolPending } from '@/hooks/use-tools';
-import { formatDayAndTime } from '@/lib/dates';
+import { formatDay, formatDayAndTime } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
 import { getToolCommands } from '@/lib/tool-commands';
 import { getToolAppearance } from '@/lib/tool-display';
@@ -26,7 +27,8 @@ export function ToolCard({ tool }: { tool: Tool }) {
   const { user } = useSession();
   const isPending = useIsToolPending(tool.id);
   const isHolder = tool.holder_id === user.id;
-  const sinceText = tool.checked_out_at && `since ${formatDayAndTime(tool.checked_out_at, now)}`;
+  const formatStart = useCompactLayout() ? formatDay : formatDayAndTime;
+  const sinceText = tool.checked_out_at && `since ${formatStart(tool.checked_out_at, now)}`;
   const commands = getToolCommands(tool, user);
   return (
     <Card>

@@ -5,7 +5,7 @@ import type { ToolCommand } from '@/lib/tool-commands';
 export const COMMAND_APPEARANCES: Record<ToolCommand, Pick<MenuItem, 'label' | 'icon' | 'tone'>> = {
   accept_transfer: { label: 'Accept', icon: 'checkmark-circle', tone: 'blue' },
   decline_transfer: { label: 'Decline', icon: 'close', tone: 'grey' },
-  mark_found: { label: 'Mark as found', icon: 'search', tone: 'green' },
+  mark_found: { label: 'Mark as found', icon: 'checkmark-circle', tone: 'green' },
   check_out: { label: 'Check out', icon: 'arrow-up-circle', tone: 'blue' },
   check_in: { label: 'Check in', icon: 'arrow-down-circle', tone: 'green' },
   offer_transfer: { label: 'Hand over', icon: 'swap-horizontal', tone: 'blue' },

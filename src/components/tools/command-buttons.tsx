@@ -15,7 +15,7 @@ interface CommandButtonsProps {
 
 export function CommandButtons({ tool, commands, size }: CommandButtonsProps) {
   const isCompact = useCompactLayout();
-  const { runCommand, runningCommand } = useCommandRunner(tool);
+  const { runCommand, savingCommand } = useCommandRunner(tool);
   return (
     <ButtonRow>
       {commands.map((command) => {
@@ -31,7 +31,7 @@ export function CommandButtons({ tool, commands, size }: CommandButtonsProps) {
             icon={hasRoomForIcon ? icon : undefined}
             variant={isMain && command !== 'report_problem' ? 'primary' : 'neutral'}
             size={size}
-            isLoading={command === runningCommand}
+            isLoading={command === savingCommand}
             onPress={() => runCommand(command)}
           />
         );

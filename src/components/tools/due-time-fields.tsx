@@ -9,7 +9,6 @@ const PRESETS = [
   { value: '1', label: 'Tomorrow' },
   { value: '3', label: 'In 3 days' },
   { value: '7', label: 'In a week' },
-  { value: '14', label: 'In 2 weeks' },
 ];
 
 interface DueTimeFieldsProps {

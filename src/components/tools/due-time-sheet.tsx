@@ -13,12 +13,11 @@ import { useNow } from '@/hooks/use-now';
 import { useChangeDueTime } from '@/hooks/use-tool-administration';
 import { formatDayAndTime } from '@/lib/dates';
 import { suggestDueTime } from '@/lib/due-times';
-import { isToolOverdue } from '@/lib/tool-state';
+import { formatOverdue } from '@/lib/tool-display';
 
 function describeDueTime(tool: Tool, now: number): string {
-  if (tool.due_at === null) return `${tool.name} has no due time.`;
-  const verb = isToolOverdue(tool, now) ? 'was' : 'is';
-  return `${tool.name} ${verb} due back ${formatDayAndTime(tool.due_at, now)}.`;
+  if (tool.due_at === null) return 'out with no due time';
+  return formatOverdue(tool, now) ?? `due back ${formatDayAndTime(tool.due_at, now)}`;
 }
 
 export function DueTimeSheet({ tool: cachedTool }: { tool: Tool }) {
@@ -34,7 +33,10 @@ export function DueTimeSheet({ tool: cachedTool }: { tool: Tool }) {
   function saveDueTime(dueAt: string | null): Promise<void> {
     return writeAndClose(
       () => changeDueTime({ due_at: dueAt, checkout_id: checkoutId }),
-      (savedTool) => ({ title: 'Due time changed', message: describeDueTime(savedTool, now) }),
+      (savedTool) => ({
+        title: 'Due time changed',
+        message: `${tool.name} is ${describeDueTime(savedTool, now)}`,
+      }),
     );
   }
 
@@ -64,7 +66,7 @@ export function DueTimeSheet({ tool: cachedTool }: { tool: Tool }) {
         </>
       }
     >
-      <Text color="secondary">{describeDueTime(tool, now)}</Text>
+      <Text color="secondary">Currently {describeDueTime(tool, now)}</Text>
       <DueTimeFields
         value={dueTime}
         onChange={setDueTime}

@@ -21,11 +21,11 @@ export function ToolFooter({ tool, commands }: ToolActionsProps) {
 }
 
 export function ToolMenu({ tool, commands }: ToolActionsProps) {
-  const { runCommand } = useCommandRunner(tool);
+  const { runCommand, savingCommand } = useCommandRunner(tool);
   const items = commands.map((command) => ({
     ...COMMAND_APPEARANCES[command],
     description: describeCommand(command, tool),
     onSelect: () => runCommand(command),
   }));
-  return <MenuButton title={tool.name} items={items} />;
+  return <MenuButton title={tool.name} items={items} isBusy={savingCommand !== null} />;
 }

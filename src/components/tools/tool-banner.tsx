@@ -11,8 +11,8 @@ interface ToolBannerProps {
 function describeOffer({ tool, commands }: ToolBannerProps): { title: string; message: string } {
   if (commands.includes('accept_transfer')) {
     return {
-      title: `${tool.holder_name} is handing this to you`,
-      message: 'Check its condition, then accept or decline.',
+      title: 'Offered to you',
+      message: `${tool.holder_name} is handing it over.`,
     };
   }
   const holderText = commands.includes('cancel_transfer')
@@ -27,12 +27,7 @@ function describeOffer({ tool, commands }: ToolBannerProps): { title: string; me
 /** Says what a tool is waiting for: to be found, accepted or confirmed Good. */
 export function ToolBanner({ tool, commands }: ToolBannerProps) {
   if (tool.missing_since !== null) {
-    return (
-      <MissingBanner
-        missingSince={tool.missing_since}
-        message="If you know where it is, mark it as found."
-      />
-    );
+    return <MissingBanner missingSince={tool.missing_since} message="Seen it? Mark it as found." />;
   }
   if (tool.offer_id !== null) {
     return <Banner tone="blue" icon="swap-horizontal" {...describeOffer({ tool, commands })} />;
@@ -43,7 +38,7 @@ export function ToolBanner({ tool, commands }: ToolBannerProps) {
         tone="amber"
         icon="construct"
         title="No open tickets"
-        message="Confirm that it's Good to put it back into service."
+        message="Try it, then confirm that it's Good."
       />
     );
   }

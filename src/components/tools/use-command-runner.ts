@@ -1,3 +1,4 @@
+import { useIsMutating } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
 
@@ -9,10 +10,10 @@ import { showDialog } from '@/components/ui/dialog';
 import { useConfirmToolGood } from '@/hooks/use-tool-administration';
 import type { ToolCommand } from '@/lib/tool-commands';
 
-export interface CommandRunner {
+interface CommandRunner {
   runCommand: (command: ToolCommand) => Promise<void>;
-  /** The command that is waiting for a confirmation or for the server. */
-  runningCommand: ToolCommand | null;
+  /** The command that is waiting for the server. */
+  savingCommand: ToolCommand | null;
 }
 
 function useConfirmGoodDialog(): (tool: Tool) => Promise<void> {
@@ -36,27 +37,29 @@ export function useCommandRunner(tool: Tool): CommandRunner {
   const confirmRetire = useRetireDialog();
   const confirmGood = useConfirmGoodDialog();
   const { cancelOffer, declineOffer } = useOfferCommands(tool);
+  const isSaving = useIsMutating() > 0;
   // Names the tool, because a list recycles a card and its state for other tools.
   const [running, setRunning] = useState<{ toolId: string; command: ToolCommand } | null>(null);
 
   const params = { toolId: tool.id };
+  // Unlike `push`, `navigate` opens one route for a double tap.
   const handlers: Record<ToolCommand, () => unknown> = {
-    accept_transfer: () => router.push({ pathname: '/accept-transfer', params }),
+    accept_transfer: () => router.navigate({ pathname: '/accept-transfer', params }),
     decline_transfer: declineOffer,
-    mark_found: () => router.push({ pathname: '/mark-found', params }),
-    check_out: () => router.push({ pathname: '/check-out', params }),
-    check_in: () => router.push({ pathname: '/check-in', params }),
-    offer_transfer: () => router.push({ pathname: '/hand-over', params }),
+    mark_found: () => router.navigate({ pathname: '/mark-found', params }),
+    check_out: () => router.navigate({ pathname: '/check-out', params }),
+    check_in: () => router.navigate({ pathname: '/check-in', params }),
+    offer_transfer: () => router.navigate({ pathname: '/hand-over', params }),
     cancel_transfer: cancelOffer,
-    force_check_in: () => router.push({ pathname: '/check-in', params }),
-    change_due_time: () => router.push({ pathname: '/due-time', params }),
+    force_check_in: () => router.navigate({ pathname: '/check-in', params }),
+    change_due_time: () => router.navigate({ pathname: '/due-time', params }),
     confirm_good: () => confirmGood(tool),
-    report_problem: () => router.push({ pathname: '/report-problem', params }),
-    report_missing: () => router.push({ pathname: '/report-missing', params }),
-    edit: () => router.push({ pathname: '/admin/tools/[id]', params: { id: tool.id } }),
-    print_label: () => router.push({ pathname: '/admin/labels', params }),
+    report_problem: () => router.navigate({ pathname: '/report-problem', params }),
+    report_missing: () => router.navigate({ pathname: '/report-missing', params }),
+    edit: () => router.navigate({ pathname: '/admin/tools/[id]', params: { id: tool.id } }),
+    print_label: () => router.navigate({ pathname: '/admin/labels', params }),
     retire: () => confirmRetire(tool),
-    write_off: () => router.push({ pathname: '/write-off', params }),
+    write_off: () => router.navigate({ pathname: '/write-off', params }),
   };
 
   async function runCommand(command: ToolCommand): Promise<void> {
@@ -65,5 +68,6 @@ export function useCommandRunner(tool: Tool): CommandRunner {
     setRunning(null);
   }
 
-  return { runCommand, runningCommand: running?.toolId === tool.id ? running.command : null };
+  const savingCommand = isSaving && running?.toolId === tool.id ? running.command : null;
+  return { runCommand, savingCommand };
 }

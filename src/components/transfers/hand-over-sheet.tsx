@@ -45,12 +45,12 @@ export function HandOverSheet({ tool: cachedTool }: { tool: Tool }) {
       isFullHeight
       tool={tool}
       title={`Hand over ${tool.name}`}
-      detail="yours until they accept"
+      detail="yours until accepted"
       footer={
         <>
           <WriteNotice toolId={tool.id} subject="A handover" errorMessage={errorMessage} />
           <Button
-            label={recipient ? 'Send offer' : 'Choose a colleague'}
+            label={recipient ? `Offer to ${recipient.display_name}` : 'Choose a colleague'}
             icon={recipient ? 'swap-horizontal' : undefined}
             isDisabled={!recipient}
             isLoading={isSubmitting}
