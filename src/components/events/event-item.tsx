@@ -7,7 +7,7 @@ import { SpringPressable } from '@/components/ui/spring-pressable';
 import { Text } from '@/components/ui/text';
 import { TimelineItem, TimelineNote } from '@/components/ui/timeline-item';
 import { CONDITIONS, EVENT_MARKERS, PENDING_SYNC, SEVERITIES } from '@/constants/appearance';
-import { SIZE } from '@/constants/theme';
+import { SIZE, SPACING } from '@/constants/theme';
 import { useNow } from '@/hooks/use-now';
 import { usePhotos } from '@/hooks/use-photos';
 import { formatDayAndTime, formatTime } from '@/lib/dates';
