@@ -1,5 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native';
-import { Button } from 'react-native';
+import { Pressable } from 'react-native';
 
 import {
   useFailureNotices,
@@ -62,7 +62,13 @@ it('announces a refusal that arrives just after the user has dismissed the form'
   const onFailure = jest.fn();
   function Form() {
     const { submitAction } = useSubmitAction();
-    return <Button title="Confirm" onPress={() => submitAction(buildCheckOut(drill))} />;
+    return (
+      <Pressable
+        role="button"
+        aria-label="Confirm"
+        onPress={() => submitAction(buildCheckOut(drill))}
+      />
+    );
   }
   function App({ isFormOpen }: { isFormOpen: boolean }) {
     useFailureNotices(onFailure);
@@ -75,7 +81,7 @@ it('announces a refusal that arrives just after the user has dismissed the form'
     CHECK_OUT_ROUTE,
     (_, runRoute) => new Promise((resolve) => setTimeout(() => resolve(runRoute()), 1000)),
   );
-  await pressButton(/confirm/i);
+  await pressButton('Confirm');
 
   screen.rerender(<App isFormOpen={false} />);
   await advanceTime(1000);
