@@ -139,7 +139,7 @@ describe('organisation', () => {
 
     await pressButton('Time zone');
     await fillField('Search by city or country', 'wellington');
-    await pressControl('radio', 'New Zealand Time');
+    await pressControl('radio', 'Wellington');
 
     expect(app.database.getOrganisation().time_zone).toBe('Pacific/Auckland');
     expect(await screen.findByText('New Zealand Time · New Zealand')).toBeOnTheScreen();
