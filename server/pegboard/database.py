@@ -1,7 +1,7 @@
 from sqlalchemy import Engine, create_engine, make_url
 
-# Per process. Requests beyond this many wait for a connection, and answer 503 after the timeout.
-_POOL_SIZE = 10
+# Requests beyond this many wait for a connection, and answer 503 after the timeout.
+_POOL_SIZE = 5
 _POOL_TIMEOUT_SECONDS = 10
 
 _SERVER_TIMEOUTS = (
@@ -19,7 +19,9 @@ _NETWORK_TIMEOUTS = {
 }
 
 
-def create_database_engine(database_url: str, *, has_timeouts: bool = True) -> Engine:
+def create_database_engine(
+    database_url: str, *, has_timeouts: bool = True, is_autocommit: bool = False
+) -> Engine:
     """Create an engine for a plain `postgresql://` URL, whose connections return UTC times.
 
     Without `has_timeouts`, statements and transactions may take any time, as migrations need.
@@ -28,6 +30,7 @@ def create_database_engine(database_url: str, *, has_timeouts: bool = True) -> E
     return create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
         connect_args={"options": options, **_NETWORK_TIMEOUTS},
+        isolation_level="AUTOCOMMIT" if is_autocommit else "READ COMMITTED",
         pool_size=_POOL_SIZE,
         max_overflow=0,
         pool_timeout=_POOL_TIMEOUT_SECONDS,

@@ -1,6 +1,7 @@
 """Typed access to the resources of the current Flask application."""
 
-from flask import Flask, current_app, g
+from flask import Flask, current_app, g, has_request_context, request
+from sqlalchemy import Engine
 from sqlalchemy.orm import Session
 
 from pegboard.database import create_database_engine
@@ -10,6 +11,9 @@ from pegboard.settings import Settings
 def init_resources(app: Flask, settings: Settings) -> None:
     app.extensions["settings"] = settings
     app.extensions["engine"] = create_database_engine(settings.database_url)
+    app.extensions["read_engine"] = create_database_engine(
+        settings.database_url, is_autocommit=True
+    )
     app.teardown_appcontext(_close_session)
 
 
@@ -18,10 +22,20 @@ def get_settings() -> Settings:
     return settings
 
 
+def get_engine() -> Engine:
+    """Give GET requests their own pool, so that a crowd of them cannot starve the writes.
+
+    It opens no transactions, which saves two round trips a request.
+    """
+    is_read = has_request_context() and request.method == "GET"
+    engine: Engine = current_app.extensions["read_engine" if is_read else "engine"]
+    return engine
+
+
 def get_session() -> Session:
     """Return the application context's session; uncommitted work rolls back when it ends."""
     if "session" not in g:
-        g.session = Session(current_app.extensions["engine"], expire_on_commit=False)
+        g.session = Session(get_engine(), expire_on_commit=False)
     session: Session = g.session
     return session
 

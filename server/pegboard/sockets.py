@@ -48,7 +48,7 @@ def _handle_connect(auth: object) -> None:
     session = get_session()
     with session.begin():
         try:
-            identity = tokens.authenticate_token(session, token)
+            identity = tokens.authenticate_token(session.connection(), token)
         except DomainError as error:
             raise socketio.exceptions.ConnectionRefusedError(error.code) from error
         if identity.user is None:

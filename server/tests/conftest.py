@@ -40,6 +40,7 @@ def shared_app(mailbox, tmp_path_factory):
         )
         yield app
         app.extensions["engine"].dispose()
+        app.extensions["read_engine"].dispose()
 
 
 @pytest.fixture

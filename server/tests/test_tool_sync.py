@@ -1,4 +1,5 @@
 from concurrent.futures import ThreadPoolExecutor
+from datetime import timedelta
 
 import pytest
 
@@ -93,3 +94,14 @@ def test_paging_during_concurrent_writes_misses_no_change(admin, employee):
 
     assert {write.result().status_code for write in writes} == {200}
     assert cache == {tool["id"]: tool for tool in admin.list_all("/tools")}
+
+
+@pytest.mark.parametrize("microseconds", [0, 120_000, 1])
+def test_listed_tool_equals_the_response_of_its_write(admin, employee, clock, microseconds):
+    clock.shift(timedelta(microseconds=microseconds))
+    tool = create_tool(admin, name='Étagère 1/2" \\ "items":[] 🔧', default_due_days=2)
+    check_out(employee, tool)
+
+    offered_tool = offer_transfer(employee, tool, admin).json
+
+    assert admin.list_all("/tools") == [offered_tool]

@@ -13,7 +13,7 @@ from pegboard.schemas.tools import (
     ToolSchema,
     UpdateToolRequest,
 )
-from pegboard.services import repairs, tool_queries, tools
+from pegboard.services import repairs, tool_queries, tool_sync, tools
 from pegboard.web.authentication import Access, get_acting_user
 from pegboard.web.endpoint import define_endpoint
 from pegboard.web.writes import execute_write
@@ -23,9 +23,9 @@ blueprint = Blueprint("tools", __name__)
 
 @blueprint.get("/tools")
 @define_endpoint(Access.MEMBER, ToolPage)
-def list_tools(query: ToolQuery) -> ToolPage:
+def list_tools(query: ToolQuery) -> str:
     """List tools in the order of their last change."""
-    return tool_queries.list_tools(get_session(), get_acting_user(), query)
+    return tool_sync.build_page_json(get_session(), get_acting_user(), query)
 
 
 @blueprint.get("/tools/<uuid:tool_id>")

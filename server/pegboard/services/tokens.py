@@ -6,7 +6,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 
-from sqlalchemy import ColumnElement, bindparam, delete, select, true, update
+from sqlalchemy import ColumnElement, Connection, bindparam, delete, select, true, update
 from sqlalchemy.orm import Session
 
 from pegboard.errors import UnauthenticatedError, UserDeactivatedError
@@ -48,17 +48,19 @@ def issue_token(session: Session, email: str) -> str:
     return token
 
 
-def authenticate_token(session: Session, token: str) -> Identity:
+def authenticate_token(connection: Connection, token: str) -> Identity:
     """Return the token's bearer with their current role, and extend the token's lifetime."""
     token_hash = _hash_token(token)
     now = datetime.now(UTC)
-    row = session.connection().execute(_SELECT_IDENTITY, {"token_hash": token_hash}).one_or_none()
+    row = connection.execute(_SELECT_IDENTITY, {"token_hash": token_hash}).one_or_none()
     if row is None or now - row.last_used_at > _TOKEN_IDLE_LIFETIME:
         raise UnauthenticatedError
     if row.active is False:
         raise UserDeactivatedError
     if now - row.last_used_at > _LAST_USED_RESOLUTION:
-        session.execute(update(AuthToken).filter_by(token_hash=token_hash).values(last_used_at=now))
+        connection.execute(
+            update(AuthToken).filter_by(token_hash=token_hash).values(last_used_at=now)
+        )
 
     user = ActingUser(row.id, row.org_id, row.display_name, row.role) if row.id else None
     return Identity(token_hash, row.email, user)

@@ -1,23 +1,20 @@
 from uuid import UUID
 
-from pydantic import TypeAdapter
-from sqlalchemy import bindparam, select, tuple_
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session, aliased
 
-from pegboard.errors import BadRequestError, ErrorCode, NotFoundError
-from pegboard.models import Organisation, Ticket, TicketStatus, Tool, User
-from pegboard.schemas.tools import OpenTicket, ToolDetail, ToolPage, ToolQuery, ToolSchema
+from pegboard.errors import NotFoundError
+from pegboard.models import Ticket, TicketStatus, Tool, User
+from pegboard.schemas.tools import OpenTicket, ToolDetail, ToolSchema
 from pegboard.services.context import ActingUser, WriteContext
-from pegboard.services.paging import BigInt, decode_cursor, encode_cursor, fetch_rows
+from pegboard.services.paging import fetch_rows
 
-_SORT_KEY = TypeAdapter(tuple[BigInt, UUID])
-_FIRST_SORT_KEY = (0, UUID(int=0))
 _COLUMN_NAMES = [name for name in ToolSchema.model_fields if name in Tool.__table__.columns]
 
 _holder = aliased(User, name="holder")
 _recipient = aliased(User, name="recipient")
 
-_SELECT_TOOLS = (
+SELECT_TOOLS = (
     select(
         *(Tool.__table__.columns[name] for name in _COLUMN_NAMES),
         _holder.display_name.label("holder_name"),
@@ -34,33 +31,8 @@ _LOCK_TOOL = (
 )
 
 
-def list_tools(session: Session, acting_user: ActingUser, query: ToolQuery) -> ToolPage:
-    """List by `(revision, id)`. Revisions commit in order, so a cursor never skips a change."""
-    org_id = acting_user.org_id
-    revision = session.scalars(select(Organisation.revision).where(Organisation.id == org_id)).one()
-    sort_key = decode_cursor(query.cursor, _SORT_KEY) if query.cursor else _FIRST_SORT_KEY
-    if sort_key[0] > revision:
-        raise BadRequestError(ErrorCode.INVALID_CURSOR, "cursor is ahead of the server's revision")
-
-    rows = fetch_rows(
-        session,
-        _SELECT_TOOLS.where(Tool.org_id == org_id, tuple_(Tool.revision, Tool.id) > sort_key)
-        .order_by(Tool.revision, Tool.id)
-        .limit(query.limit + 1),
-    )
-    items = rows[: query.limit]
-    if items:
-        sort_key = (items[-1]["revision"], items[-1]["id"])
-    return ToolPage(
-        items=items,
-        next_cursor=encode_cursor(sort_key),
-        has_more=len(rows) > query.limit,
-        revision=revision,
-    )
-
-
 def get_tool_detail(session: Session, acting_user: ActingUser, tool_id: UUID) -> ToolDetail:
-    statement = _SELECT_TOOLS.where(Tool.id == tool_id, Tool.org_id == acting_user.org_id)
+    statement = SELECT_TOOLS.where(Tool.id == tool_id, Tool.org_id == acting_user.org_id)
     rows = fetch_rows(session, statement)
     if not rows:
         raise NotFoundError("Tool")

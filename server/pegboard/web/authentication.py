@@ -8,7 +8,7 @@ from werkzeug.datastructures import ImmutableMultiDict
 from werkzeug.utils import cached_property
 
 from pegboard.errors import ErrorCode, ForbiddenError, UnauthenticatedError
-from pegboard.extensions import get_session
+from pegboard.extensions import get_engine
 from pegboard.services import tokens
 from pegboard.services.context import ActingUser
 from pegboard.services.tokens import Identity
@@ -74,7 +74,6 @@ def _load_user(request: Request) -> _LoginUser | None:
     authorization = request.authorization
     if authorization is None or authorization.type != "bearer" or not authorization.token:
         return None
-    # The transaction ends here, so neither a slow upload nor a write holds on to it.
-    session = get_session()
-    with session.begin():
-        return _LoginUser(tokens.authenticate_token(session, authorization.token))
+    # The connection is released here, so that a slow upload does not hold on to it.
+    with get_engine().connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+        return _LoginUser(tokens.authenticate_token(connection, authorization.token))

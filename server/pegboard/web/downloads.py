@@ -1,6 +1,5 @@
 """Describes file responses in OpenAPI, for which spectree knows only JSON."""
 
-from collections.abc import Mapping
 from dataclasses import dataclass
 from typing import Any
 
@@ -8,6 +7,9 @@ import spectree
 from pydantic import BaseModel
 
 from pegboard.schemas.errors import ErrorResponse
+
+# By keys such as `HTTP_404`.
+ModelsByStatus = dict[str, type[BaseModel] | None]
 
 
 @dataclass(frozen=True)
@@ -18,8 +20,8 @@ class Download:
 
 
 class DownloadResponses(spectree.Response):
-    def __init__(self, download: Download, error_models: Mapping[str, type[BaseModel]]) -> None:
-        models: dict[str, type[BaseModel] | None] = {"HTTP_200": None, **error_models}
+    def __init__(self, download: Download, error_models: ModelsByStatus) -> None:
+        models = {"HTTP_200": None, **error_models}
         if download.is_conditional:
             models.update(HTTP_206=None, HTTP_304=None, HTTP_412=None, HTTP_416=ErrorResponse)
         super().__init__(**models)

@@ -9,7 +9,7 @@ from pydantic import BaseModel
 
 from pegboard.schemas.errors import ErrorResponse
 from pegboard.web.authentication import Access, authorise_request
-from pegboard.web.downloads import Download, DownloadResponses
+from pegboard.web.downloads import Download, DownloadResponses, ModelsByStatus
 from pegboard.web.spec import api_spec
 
 # A view returns a model, JSON text, a finished response such as a file, or nothing.
@@ -28,7 +28,7 @@ def define_endpoint(
 
     def decorate_view(view: View) -> Callable[..., Response]:
         tag = view.__module__.rpartition(".")[2]
-        models = {f"HTTP_{code}": ErrorResponse for code in _list_error_statuses(view, access, tag)}
+        models = _describe_errors(view, access, tag)
         responses = (
             DownloadResponses(response_model, models)
             if isinstance(response_model, Download)
@@ -54,11 +54,12 @@ def define_endpoint(
     return decorate_view
 
 
-def _list_error_statuses(view: View, access: Access, tag: str) -> list[HTTPStatus]:
+def _describe_errors(view: View, access: Access, tag: str) -> ModelsByStatus:
+    parameter_names = signature(view).parameters.keys()
     statuses = [HTTPStatus.BAD_REQUEST, HTTPStatus.SERVICE_UNAVAILABLE]
     if access is not Access.PUBLIC:
         statuses += [HTTPStatus.UNAUTHORIZED, HTTPStatus.FORBIDDEN, HTTPStatus.NOT_FOUND]
-    if signature(view).parameters.keys() & {"json", "form"}:
+    if parameter_names & {"json", "form"}:
         statuses += [
             HTTPStatus.CONFLICT,
             HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
@@ -66,4 +67,8 @@ def _list_error_statuses(view: View, access: Access, tag: str) -> list[HTTPStatu
         ]
     if tag == "auth":
         statuses += [HTTPStatus.FORBIDDEN, HTTPStatus.TOO_MANY_REQUESTS]
-    return sorted(set(statuses))
+    models: ModelsByStatus = {f"HTTP_{status}": ErrorResponse for status in sorted(statuses)}
+    if "query" in parameter_names:
+        # gunicorn gives this answer itself, so its body is not an ErrorResponse.
+        models[f"HTTP_{HTTPStatus.REQUEST_URI_TOO_LONG}"] = None
+    return models
