@@ -11,7 +11,7 @@ test('bought labels are bound in a row, with no tap between scans', async ({
   const phone = await openPhone(admin, { path: '/admin/bind-labels' });
 
   await phone.showLabel('BOUGHT-001');
-  await expect(phone.page.getByText('Step Ladder')).toBeVisible();
+  await expect(phone.page.getByText('D-01 is labelled')).toBeVisible();
   await phone.showLabel('BOUGHT-002');
 
   await expect(phone.page.getByText('Every tool has a label')).toBeVisible();

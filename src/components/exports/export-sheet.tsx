@@ -56,12 +56,14 @@ export function ExportSheet({ resource, filter = {}, onClose }: ExportSheetProps
     : formatCount(rowCount, 'row');
   const error = download.error ?? counts.error;
 
-  function shareFile(file: LocalFile) {
+  async function shareFile(file: LocalFile) {
     // On iOS, this sheet would cover the share sheet.
     onClose();
-    documents
-      .shareFile(file)
-      .catch(() => showToast({ kind: 'error', title: "Couldn't share the file" }));
+    try {
+      await documents.shareFile(file);
+    } catch {
+      showToast({ kind: 'error', title: "Couldn't share the file" });
+    }
   }
 
   function startExport() {

@@ -75,7 +75,7 @@ function TableOptions({ flow, draft }: ImportStepProps) {
           title="The file has headings"
           subtitle={
             report.header_row_number
-              ? `Row ${report.header_row_number} is not a tool`
+              ? `Found in row ${report.header_row_number}`
               : 'Every row is a tool'
           }
           value={(flow.pendingOptions ?? draft.options).has_header ?? true}

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import type { ImportReport } from '@/api/generated';
+import { ImportCounts } from '@/components/imports/import-counts';
 import { RowMessageList } from '@/components/imports/row-message-list';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
@@ -8,7 +9,6 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { ScreenFooter } from '@/components/ui/screen';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { formatImportResult } from '@/lib/import-report';
-import { ImportCounts } from '@/components/imports/import-counts';
 
 export function ResultStep({ report }: { report: ImportReport }) {
   const title = formatImportResult(report);

@@ -1,7 +1,8 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Tool } from '@/api/generated';
+import { CameraPanel } from '@/components/camera/camera-panel';
 import { BindStatus } from '@/components/labels/bind-status';
 import type { BindQueue } from '@/components/labels/use-bind-queue';
 import { ToolTile } from '@/components/tools/tool-tile';
@@ -9,8 +10,7 @@ import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { RowContent } from '@/components/ui/row';
-import { CONTENT_COLUMN, RADIUS, SPACING } from '@/constants/theme';
-import { createThemedStyles } from '@/hooks/use-theme';
+import { SPACING } from '@/constants/theme';
 import { formatNumber, joinDetails } from '@/lib/text';
 
 interface BindPanelProps {
@@ -21,7 +21,6 @@ interface BindPanelProps {
 
 /** Lies under the scanner, and shows the tool that the next scan binds. */
 export function BindPanel({ queue, tool, onChangeTool }: BindPanelProps) {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { boundCount, waitingCount, isSaving } = queue;
   const progressText = joinDetails(
@@ -29,8 +28,11 @@ export function BindPanel({ queue, tool, onChangeTool }: BindPanelProps) {
     `${formatNumber(waitingCount)} to go`,
   );
   return (
-    <View style={[styles.panel, { paddingBottom: insets.bottom }]}>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+    <CameraPanel>
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.md }]}
+      >
         <BindStatus queue={queue} />
         <ProgressBar
           label={isSaving ? 'Saving…' : progressText}
@@ -60,17 +62,10 @@ export function BindPanel({ queue, tool, onChangeTool }: BindPanelProps) {
           />
         </ButtonRow>
       </ScrollView>
-    </View>
+    </CameraPanel>
   );
 }
 
-const useStyles = createThemedStyles((theme) => ({
-  panel: {
-    ...CONTENT_COLUMN,
-    maxHeight: '55%',
-    borderTopLeftRadius: RADIUS.sheet,
-    borderTopRightRadius: RADIUS.sheet,
-    backgroundColor: theme.card,
-  },
-  content: { gap: SPACING.md, padding: SPACING.lg, paddingBottom: SPACING.md },
-}));
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md, padding: SPACING.lg },
+});
