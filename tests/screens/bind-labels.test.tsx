@@ -36,8 +36,10 @@ it('binds each scan to the next unlabelled tool', async () => {
   expect(screen.getByText('Every tool has a label')).toBeOnTheScreen();
 });
 
-it('binds a label once while it stays in view', async () => {
+it('ignores the last label when it comes back into view', async () => {
   await scanLabel('A');
+  await advanceTime(10_000);
+
   await scanLabel('A');
 
   expect(app.fakeApi.listRequests(ROUTE)).toHaveLength(1);

@@ -42,6 +42,11 @@ export function useBindQueue() {
     );
   }
 
+  function bindLabel(qrValue: string) {
+    // The camera often sees the last label again while its tool is being put away.
+    if (qrValue !== lastBoundTool?.qr_value) saveLabel(currentTool?.id, qrValue);
+  }
+
   function selectTool(toolId: string) {
     update.reset();
     setSkippedIds(skippedIds.filter((id) => id !== toolId));
@@ -64,7 +69,7 @@ export function useBindQueue() {
     selectTool,
     skipTool,
     restoreSkippedTools: () => setSkippedIds([]),
-    bindLabel: (qrValue: string) => saveLabel(currentTool?.id, qrValue),
+    bindLabel,
     undoLastBinding: () => saveLabel(lastBoundTool?.id, null),
     retrySave: () => saveLabel(update.variables?.toolId, update.variables?.fields.qr_value),
   };
