@@ -17,6 +17,7 @@ TOOL_ID = "7d0c1f0e-52a5-4f7b-9c59-0d6a3f1b2c3d"
         ("name", "x" * 61),
         ("name", "a\0b"),
         ("name", 7),
+        ("asset_tag", "\x1d"),
         ("asset_tag", "x" * 41),
         ("qr_value", "x" * 201),
         ("qr_value", "a\0b"),
@@ -52,6 +53,10 @@ def test_invalid_nested_field_is_named_by_its_path(employee, held_tool, field_na
 
 def test_line_break_in_a_name_becomes_a_space(admin):
     assert create_tool(admin, name="Impact\r\nDrill")["name"] == "Impact Drill"
+
+
+def test_decomposed_accent_counts_as_one_character(admin):
+    assert create_tool(admin, name="e\u0301" * 60)["name"] == "é" * 60
 
 
 @pytest.mark.parametrize(

@@ -42,7 +42,13 @@ def test_write_returns_the_tool_as_it_is_then_listed(admin, employee, colleague,
 
 @pytest.mark.parametrize(
     ("existing_tag", "new_tag"),
-    [("D-01", "d-01"), ("D-01", " D-01 "), ("É-1", "é-1"), ("\u00c9-1", "E\u0301-1")],
+    [
+        ("D-01", "d-01"),
+        ("D-01", " D-01 "),
+        ("D-01", "\x1dD-01"),
+        ("É-1", "é-1"),
+        ("\u00c9-1", "E\u0301-1"),
+    ],
 )
 def test_equivalent_asset_tag_is_refused(admin, existing_tag, new_tag):
     create_tool(admin, asset_tag=existing_tag)

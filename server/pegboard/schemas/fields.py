@@ -5,7 +5,7 @@ from datetime import UTC, datetime
 from typing import Annotated
 
 from email_validator import EmailNotValidError, validate_email
-from pydantic import AfterValidator, AwareDatetime, Field, StringConstraints
+from pydantic import AfterValidator, AwareDatetime, BeforeValidator, Field, StringConstraints
 
 MAX_PHOTO_COUNT = 3
 # A phone whose clock was reset reports 1970, which clock correction can still repair.
@@ -19,9 +19,11 @@ def _reject_nul(text: str) -> str:
     return text
 
 
-def _normalise_line(text: str) -> str:
-    """Compose accents and replace line breaks with spaces."""
-    return unicodedata.normalize("NFC", " ".join(_reject_nul(text).splitlines()))
+def _normalise_line(value: object) -> object:
+    """Compose accents and replace line breaks with spaces, before trimming and length checks."""
+    if not isinstance(value, str):
+        return value
+    return unicodedata.normalize("NFC", " ".join(_reject_nul(value).splitlines()))
 
 
 def normalise_email(text: str) -> str:
@@ -49,7 +51,7 @@ def limit_length(min_length: int, max_length: int) -> StringConstraints:
 
 
 NO_NUL = AfterValidator(_reject_nul)
-SINGLE_LINE = AfterValidator(_normalise_line)
+SINGLE_LINE = BeforeValidator(_normalise_line)
 EMPTY_AS_NONE = AfterValidator(lambda text: text or None)
 
 Email = Annotated[str, limit_length(1, 254), AfterValidator(normalise_email)]
