@@ -96,3 +96,11 @@ def test_forced_check_in_without_a_photo_records_no_condition(admin, held_tool):
     force_check_in(admin, held_tool, condition="good", is_back=True)
 
     assert get_latest_event(admin, held_tool)["condition"] is None
+
+
+def test_forced_check_in_as_not_working_needs_repair_without_a_photo(admin, held_tool):
+    response = force_check_in(
+        admin, held_tool, condition="not_working", ticket=build_report(), is_back=True
+    )
+
+    assert response.json["status"] == "needs_repair"

@@ -28,6 +28,8 @@ def check_in_tool(write: WriteContext, tool_id: UUID, request: CheckInRequest) -
     require_current_loan(tool, request.checkout_id)
 
     end_time = clamp_to_custody_change(tool, write.correct_time(request.occurred_at))
+    if request.condition is Condition.NOT_WORKING:
+        mark_needs_repair(tool)
     if request.photo_keys:
         _check_in_with_photos(write, tool, request, end_time)
     else:
@@ -88,8 +90,6 @@ def _check_in_with_photos(
     end_loan(tool, end_time)
     tool.last_condition = request.condition
     tool.missing_since = None
-    if request.condition is Condition.NOT_WORKING:
-        mark_needs_repair(tool)
     record_event(
         write,
         tool,
