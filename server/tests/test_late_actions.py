@@ -121,6 +121,15 @@ def test_late_missing_report_yields_to_the_reporters_own_return(clock, admin, he
     assert get_error(response) == (409, "stale_action")
 
 
+def test_late_missing_report_is_recorded_for_a_tool_that_is_still_missing(clock, admin, held_tool):
+    clock.shift(timedelta(hours=2))
+    force_check_in(admin, held_tool)
+
+    report_missing(admin, held_tool, note="Left on site", occurred_at=format_time(hours=1))
+
+    assert get_latest_event(admin, held_tool)["note"] == "Left on site"
+
+
 def test_missing_report_for_an_ended_loan_is_stale(employee, held_tool):
     check_in(employee, held_tool)
     check_out(employee, held_tool)

@@ -22,7 +22,7 @@ def report_missing(write: WriteContext, tool_id: UUID, request: ReportMissingReq
     if tool.status is ToolStatus.RETIRED:
         raise ConflictError(ErrorCode.TOOL_UNAVAILABLE, "This tool is retired")
     action_time = write.correct_time(request.occurred_at)
-    if _was_seen_after(write, tool, action_time):
+    if tool.missing_since is None and _was_seen_after(write, tool, action_time):
         raise ConflictError(ErrorCode.STALE_ACTION, "This tool has turned up since your report")
     require_current_loan(tool, request.checkout_id)
     if tool.holder_id != write.user.id and not write.user.is_admin:
