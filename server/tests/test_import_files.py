@@ -42,6 +42,10 @@ EQUIVALENT_FILES = {
     "blank header": build_csv(f",{HEADER}", f"1,{DRILL}", f"2,{SAW}"),
     "repeated column": build_csv(f"{HEADER},Name", f"{DRILL},Luis", f"{SAW},Sam"),
     "repeated header row": build_csv(HEADER, DRILL, HEADER, SAW),
+    "concatenated files": build_csv(HEADER, DRILL, f"\ufeff{HEADER.upper()},", SAW),
+    "trailing delimiter": build_csv(HEADER, f"{DRILL},", SAW),
+    "spaced trailing delimiters": build_csv("Name, Tag, Location", DRILL, "Saw, 00121, Van 2, "),
+    "space before a quote": build_csv(HEADER, DRILL, 'Saw, "00121", "Van 2"'),
     "padded cells": build_csv(" Name , Tag , Location", DRILL, "Saw\xa0, 00121\u200b, Van 2 "),
     "no-break spaces": CLEAN_FILE.decode().replace(" ", "\xa0").encode(),
     "NUL padding": build_csv(HEADER, DRILL, f"{SAW}\0\0"),
@@ -100,8 +104,9 @@ def test_row_numbers_match_the_spreadsheet(admin):
     assert (report["header_row_number"], report["errors"][0]["row_number"]) == (3, 6)
 
 
-def test_unquoted_comma_is_an_error_instead_of_shifted_values(admin):
-    report = import_file(admin, build_csv("Name,Tag", "Drill, cordless,D-01"))
+@pytest.mark.parametrize("last_cell", ["Van 2", ""])
+def test_unquoted_comma_is_an_error_instead_of_shifted_values(admin, last_cell):
+    report = import_file(admin, build_csv(HEADER, f"Drill, cordless,D-01,{last_cell}"))
 
     assert report["create_count"] == 0
     assert report["errors"][0]["message"].startswith("More cells than the header row")

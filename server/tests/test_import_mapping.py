@@ -47,6 +47,13 @@ def test_best_of_several_matching_headers_is_suggested(admin):
     assert get_mapping(report) == {"name": "Title", "category": "Category", "model": "Model"}
 
 
+@pytest.mark.parametrize("header", ["Tool", "Item Name"])
+def test_column_of_people_is_not_taken_for_tool_names(admin, header):
+    import_file(admin, build_csv(f"Name,{header}", "Luis,Drill"))
+
+    assert list_tool_values(admin, "name") == [("Drill",)]
+
+
 def test_keywords_column_is_not_taken_for_asset_tags(admin):
     import_file(admin, build_csv("title,tags,location", 'Drill,"cordless, heavy",Van'))
 
@@ -97,6 +104,14 @@ def test_value_that_resembles_a_header_does_not_hide_the_rows_above(admin):
     report = import_file(admin, content, dry_run=True)
 
     assert (report["header_row_number"], report["row_count"]) == (1, 2)
+
+
+def test_row_with_recurring_values_is_not_taken_for_the_header(admin):
+    content = build_csv("Name,Class,Kept at", "Drill,Power,Warehouse", "Ladder,Equipment,Warehouse")
+
+    import_file(admin, content)
+
+    assert list_tool_values(admin, "name") == [("Drill",), ("Ladder",)]
 
 
 def test_file_without_a_header_keeps_its_first_row(admin):

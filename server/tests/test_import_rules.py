@@ -5,6 +5,7 @@ import pytest
 
 from tests.support.actions import get_latest_event, get_tool
 from tests.support.api_client import create_id, get_error
+from tests.support.clock import format_time
 from tests.support.factories import create_tool
 from tests.support.parallel import run_in_parallel
 from tests.support.spreadsheets import build_csv, import_file, list_tool_values, post_import
@@ -65,6 +66,22 @@ def test_row_without_a_name_uses_the_model(admin):
     import_file(admin, build_csv("Name,Model", ",DCD996"))
 
     assert list_tool_values(admin, "name", "model") == [("DCD996", "DCD996")]
+
+
+@pytest.mark.parametrize(
+    ("status_text", "expected"),
+    [
+        ("Checked out", ("available", None)),
+        ("Under repair", ("needs_repair", None)),
+        ("OUT_OF_SERVICE", ("needs_repair", None)),
+        ("Sold", ("retired", None)),
+        ("Lost", ("available", format_time())),
+    ],
+)
+def test_status_column_sets_the_state_of_a_new_tool(admin, status_text, expected):
+    import_file(admin, build_csv("Name,Status", f"Drill,{status_text}"))
+
+    assert list_tool_values(admin, "status", "missing_since") == [expected]
 
 
 def test_existing_tag_is_skipped_and_reported(admin, tool):
@@ -141,6 +158,7 @@ def test_importing_a_file_twice_adds_nothing(admin, update_existing):
         ([], "T-0001"),
         (["00119", "00120"], "00121"),
         (["NE-99", "NE-7", "Spare"], "NE-100"),
+        (["D-01\u200b"], "D-02"),
         (["D-01", "S-01"], "T-0001"),
         (["D-01", "S-01", "t-0001"], "T-0002"),
     ],
@@ -155,6 +173,13 @@ def test_tag_of_an_invalid_row_stays_free(admin):
     import_file(admin, build_csv("Name,Tag,Due days", "Drill,A1,", "Saw,A2,soon", "Level,,"))
 
     assert list_tool_values(admin, "asset_tag") == [("A1",), ("A3",)]
+
+
+@pytest.mark.parametrize("invalid_tag", ["4.00638E+12", "A\x001"])
+def test_invalid_tag_does_not_start_the_series_of_free_tags(admin, invalid_tag):
+    import_file(admin, build_csv("Name,Tag", f"Drill,{invalid_tag}", "Level,"))
+
+    assert list_tool_values(admin, "asset_tag") == [("T-0001",)]
 
 
 def test_repeated_request_returns_the_first_report(admin):

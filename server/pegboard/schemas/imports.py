@@ -1,3 +1,4 @@
+from datetime import datetime
 from enum import StrEnum, auto
 from typing import Annotated
 
@@ -44,6 +45,7 @@ class ImportedTool(OptionalToolFields):
     name: ToolName | None = None
     asset_tag: AssetTag | None = None
     status: ToolStatus = ToolStatus.AVAILABLE
+    missing_since: datetime | None = None
 
 
 class ImportColumn(BaseModel):

@@ -15,11 +15,14 @@ from pegboard.schemas.fields import (
     limit_length,
 )
 
-ToolName = Annotated[str, limit_length(1, 60), SINGLE_LINE]
+MAX_TOOL_NAME_LENGTH = 60
+MAX_DUE_DAYS = 365
+
+ToolName = Annotated[str, limit_length(1, MAX_TOOL_NAME_LENGTH), SINGLE_LINE]
 AssetTag = Annotated[str, limit_length(1, 40), SINGLE_LINE]
 QrValue = Annotated[Annotated[str, Field(max_length=200), NO_NUL] | None, EMPTY_AS_NONE]
 ToolAttribute = Annotated[Annotated[str, limit_length(0, 80), SINGLE_LINE] | None, EMPTY_AS_NONE]
-DueDays = Annotated[int, Field(ge=1, le=365)]
+DueDays = Annotated[int, Field(ge=1, le=MAX_DUE_DAYS)]
 
 
 class ToolSchema(BaseModel):

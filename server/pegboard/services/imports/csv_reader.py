@@ -24,8 +24,7 @@ _DELIMITERS = ",;\t"
 _SAMPLE_LINE_LENGTH = 4000
 # Other products write ="00120" to make Excel keep the leading zeros.
 _TEXT_FORMULA = re.compile(r'="([^"]*)"')
-
-_create_reader = partial(csv.reader, skipinitialspace=True)
+_SPACE_BEFORE_QUOTED_CELL = re.compile(rf'(?:^|[{_DELIMITERS}]) +"')
 
 
 def read_csv_sheet(content: bytes) -> Sheet:
@@ -48,19 +47,23 @@ def _decode_text(content: bytes) -> str:
 
 def _score_delimiter(lines: list[str], delimiter: str) -> tuple[int, float]:
     """Prefer the delimiter that reveals the most known headers, then the most columns."""
-    records = [next(_create_reader([line], delimiter=delimiter)) for line in lines]
+    create_reader = partial(csv.reader, delimiter=delimiter, skipinitialspace=True)
+    records = [next(create_reader([line])) for line in lines]
     return max(map(count_recognised_headers, records)), median(map(len, records))
 
 
 def _read_records(lines: list[str], delimiter: str) -> Iterator[list[str]]:
-    reader = _create_reader(lines, delimiter=delimiter)
+    # Leading spaces are kept where possible, since they identify a value that a delimiter split.
+    must_skip_spaces = any(map(_SPACE_BEFORE_QUOTED_CELL.search, lines))
+    create_reader = partial(csv.reader, delimiter=delimiter, skipinitialspace=must_skip_spaces)
+    reader = create_reader(lines)
     row_number, line_index = 1, 0
     try:
         for cells in reader:
             if reader.line_num - line_index > 1:
                 # Only the strict parser notices that a stray quote has swallowed the next rows.
                 record_lines = [line.rstrip() for line in lines[line_index : reader.line_num]]
-                next(_create_reader(record_lines, delimiter=delimiter, strict=True))
+                next(create_reader(record_lines, strict=True))
             yield [_unescape_cell(cell) for cell in cells]
             row_number, line_index = row_number + 1, reader.line_num
     except csv.Error as error:

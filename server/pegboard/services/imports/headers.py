@@ -21,12 +21,17 @@ FIELD_LABELS = {
     ImportField.STATUS: "Status",
 }
 
+# These outrank the field's label: beside one of them, a "Name" column holds people.
+_SPECIFIC_HEADERS = {
+    ImportField.NAME: ["tool name", "asset name", "item name", "equipment name", "tool"]
+}
+
 # Best match first. "tags" is absent on purpose: such a column holds keywords.
 _SYNONYMS = {
     ImportField.NAME: (
-        "tool name, asset name, item name, equipment name, product name, title, tool, tools, "
-        "equipment, item, asset, product, tool description, item description, asset description, "
-        "equipment description, description, bezeichnung, nom, designation, nombre"
+        "product name, title, tools, equipment, item, asset, product, tool description, "
+        "item description, asset description, equipment description, description, bezeichnung, "
+        "nom, designation, nombre"
     ),
     ImportField.ASSET_TAG: (
         "asset tag number, asset tag id, tag, tag number, tag id, tool tag, asset id, "
@@ -64,7 +69,10 @@ def _normalise_header(header: str) -> str:
 
 
 _KEYS_BY_FIELD = {
-    field: [_normalise_header(header) for header in (label, *_SYNONYMS[field].split(","))]
+    field: [
+        _normalise_header(header)
+        for header in (*_SPECIFIC_HEADERS.get(field, []), label, *_SYNONYMS[field].split(","))
+    ]
     for field, label in FIELD_LABELS.items()
 }
 

@@ -6,13 +6,13 @@ from uuid import UUID, uuid4
 
 from pegboard.models.tools import get_asset_tag_key
 from pegboard.schemas.imports import ImportedTool, ImportField, RowMessage
+from pegboard.schemas.tools import MAX_TOOL_NAME_LENGTH
 from pegboard.services.imports.asset_tags import generate_free_tags
 from pegboard.services.imports.rows import ParsedRows, RowError
 
 # Values by column name of the `tools` table.
 ToolValues = dict[str, Any]
 
-_MAX_NAME_LENGTH = 60
 # The tag identifies the tool, and only the app's actions move an existing tool's status.
 UPDATABLE_FIELDS = [
     field.value for field in ImportField if field not in {ImportField.ASSET_TAG, ImportField.STATUS}
@@ -118,7 +118,7 @@ class _ToolIndex:
 
 
 def _get_name(values: ToolValues) -> str:
-    return values["name"] or (values["model"] or "")[:_MAX_NAME_LENGTH].rstrip()
+    return values["name"] or (values["model"] or "")[:MAX_TOOL_NAME_LENGTH].rstrip()
 
 
 def _get_identity(values: ToolValues) -> tuple[str, ...]:

@@ -1,5 +1,6 @@
 """Finds the table of tools in a file: its sheet, header row and columns."""
 
+from collections import Counter
 from collections.abc import Iterator
 from dataclasses import dataclass
 from itertools import islice
@@ -106,7 +107,24 @@ def _choose_sheet(sheets: list[Sheet], sheet_name: str | None) -> Sheet:
 
 
 def _score_rows(rows: list[Row]) -> list[int]:
-    return [count_recognised_headers(row.cells) for row in rows]
+    """Count known headers. Text that recurs in its column, such as "Warehouse", is a value."""
+    distinct_rows = {_normalise_cells(row) for row in rows}
+    counts = Counter(entry for cells in distinct_rows for entry in enumerate(cells))
+
+    def list_unique_cells(row: Row) -> list[str]:
+        cells = _normalise_cells(row)
+        return [cell for index, cell in enumerate(cells) if counts[index, cell] == 1]
+
+    return [count_recognised_headers(list_unique_cells(row)) for row in rows]
+
+
+def _normalise_cells(row: Row) -> tuple[str, ...]:
+    """Drop what differs between copies of a header: case, padding and trailing empty cells."""
+    # Files that were concatenated have a byte-order mark before each header.
+    cells = [cell.removeprefix("\ufeff").strip().casefold() for cell in row.cells]
+    while cells and not cells[-1]:
+        cells.pop()
+    return tuple(cells)
 
 
 def _find_header(rows: list[Row]) -> Row:
@@ -121,6 +139,11 @@ def _find_header(rows: list[Row]) -> Row:
 
 def _read_data_rows(sheet: Sheet, header: Row | None) -> Iterator[Row]:
     """Skip everything down to the header, and its repetitions at page breaks."""
-    for row in sheet.read_rows():
-        if header is None or (row.number > header.number and row.cells != header.cells):
-            yield row
+    if header is None:
+        return sheet.read_rows()
+    header_cells = _normalise_cells(header)
+    return (
+        row
+        for row in sheet.read_rows()
+        if row.number > header.number and _normalise_cells(row) != header_cells
+    )
