@@ -56,10 +56,10 @@ export function DialogHost() {
         <View style={styles.dialog}>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             <IconTile icon={icon} tone={isDestructive ? 'red' : 'blue'} size={52} isRound />
-            <Text role="heading" variant="heading" align="center">
+            <Text role="heading" variant="heading" align="center" style={styles.text}>
               {title}
             </Text>
-            <Text color="secondary" align="center">
+            <Text color="secondary" align="center" style={styles.text}>
               {message}
             </Text>
           </ScrollView>
@@ -93,4 +93,5 @@ const useStyles = createThemedStyles((theme) => ({
     boxShadow: SHADOW.floating,
   },
   content: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.sm },
+  text: { alignSelf: 'stretch' },
 }));

@@ -72,7 +72,10 @@ export function HeldToolsSheet({ user, tools, onClose }: HeldToolsSheetProps) {
               key={tool.id}
               leading={<ToolTile tool={tool} tone={tone} />}
               title={tool.name}
-              subtitle={joinDetails(tool.asset_tag, isBack ? "it's back" : 'mark as missing')}
+              subtitle={joinDetails(
+                tool.asset_tag,
+                isBack ? "it's back" : 'will be marked missing',
+              )}
               subtitleTone={tone}
               isChecked={isBack}
               onChange={(isChecked) => setIsBackById({ ...isBackById, [tool.id]: isChecked })}
