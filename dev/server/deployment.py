@@ -19,7 +19,7 @@ from dev.server.databases import create_temporary_database
 from dev.server.processes import WAIT_TIMEOUT_SECONDS, ChildProcess, find_free_port, wait_until
 from pegboard.database import create_database_engine
 from pegboard.migrations import upgrade_database
-from pegboard.services import tokens
+from pegboard.services.auth import tokens
 
 _GUNICORN_CONFIG_PATH = Path(__file__).resolve().parents[2] / "server/gunicorn.conf.py"
 

@@ -6,7 +6,7 @@ from flask import Blueprint
 from pegboard import sockets
 from pegboard.extensions import get_session
 from pegboard.schemas.fields import normalise_email
-from pegboard.services import sign_in_codes, tokens
+from pegboard.services.auth import sign_in_codes, tokens
 
 blueprint = Blueprint("cli", __name__, cli_group=None)
 

@@ -13,7 +13,7 @@ from sqlalchemy.exc import SQLAlchemyError
 
 from pegboard.errors import DomainError, ErrorCode
 from pegboard.extensions import get_session
-from pegboard.services import tokens
+from pegboard.services.auth import tokens
 
 logger = logging.getLogger(__name__)
 

@@ -10,8 +10,9 @@ from flask import Flask
 
 from pegboard import smtp
 from pegboard.extensions import get_session, get_settings
-from pegboard.services import digest, expiry
+from pegboard.services import expiry
 from pegboard.services.context import Mail
+from pegboard.services.mail import digest
 
 logger = logging.getLogger(__name__)
 

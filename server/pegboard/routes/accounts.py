@@ -10,7 +10,7 @@ from pegboard.schemas.accounts import (
     UpdateOrganisationRequest,
     UpdateProfileRequest,
 )
-from pegboard.services import accounts, organisations
+from pegboard.services.members import accounts, organisations
 from pegboard.web.authentication import Access, get_identity
 from pegboard.web.endpoint import define_endpoint
 from pegboard.web.writes import execute_write

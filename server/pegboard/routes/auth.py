@@ -10,7 +10,7 @@ from pegboard.schemas.accounts import (
     VerifyCodeRequest,
     VerifyCodeResponse,
 )
-from pegboard.services import auth_rate_limit, sign_in, sign_in_codes, tokens
+from pegboard.services.auth import auth_rate_limit, sign_in, sign_in_codes, tokens
 from pegboard.web.authentication import Access, get_identity
 from pegboard.web.endpoint import define_endpoint
 

@@ -10,7 +10,7 @@ from pegboard.schemas.custody import (
     ReportMissingRequest,
 )
 from pegboard.schemas.tools import ToolNoteRequest, ToolSchema
-from pegboard.services import check_ins, check_outs, missing_tools
+from pegboard.services.custody import check_ins, check_outs, missing_tools
 from pegboard.web.authentication import Access
 from pegboard.web.endpoint import define_endpoint
 from pegboard.web.writes import execute_write

@@ -5,7 +5,7 @@ from flask import Blueprint
 from pegboard.extensions import get_session
 from pegboard.schemas.base import PageQuery
 from pegboard.schemas.events import EventPage, EventQuery
-from pegboard.services import event_queries
+from pegboard.services.history import event_queries
 from pegboard.web.authentication import Access, get_acting_user
 from pegboard.web.endpoint import define_endpoint
 

@@ -12,7 +12,7 @@ from pegboard.schemas.invites import (
     InvitePage,
     InviteSchema,
 )
-from pegboard.services import invites
+from pegboard.services.members import invites
 from pegboard.web.authentication import Access, get_acting_user
 from pegboard.web.endpoint import define_endpoint
 from pegboard.web.writes import execute_write

@@ -4,7 +4,7 @@ from flask import Blueprint, Response, send_file
 
 from pegboard.extensions import get_session, get_settings
 from pegboard.schemas.media import PhotoQuery, UploadPhotoRequest, UploadPhotoResponse
-from pegboard.services import photo_files, photos
+from pegboard.services.media import photo_files, photos
 from pegboard.web.authentication import Access, get_acting_user
 from pegboard.web.downloads import Download
 from pegboard.web.endpoint import define_endpoint

@@ -14,7 +14,7 @@ from pegboard.schemas.tickets import (
     TicketQuery,
     UpdateTicketRequest,
 )
-from pegboard.services import ticket_queries, tickets
+from pegboard.services.maintenance import ticket_queries, tickets
 from pegboard.web.authentication import Access, get_acting_user
 from pegboard.web.endpoint import define_endpoint
 from pegboard.web.writes import execute_write

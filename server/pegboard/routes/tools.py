@@ -13,7 +13,8 @@ from pegboard.schemas.tools import (
     ToolSchema,
     UpdateToolRequest,
 )
-from pegboard.services import repairs, tool_queries, tool_sync, tools
+from pegboard.services.inventory import tool_queries, tool_sync, tools
+from pegboard.services.maintenance import repairs
 from pegboard.web.authentication import Access, get_acting_user
 from pegboard.web.endpoint import define_endpoint
 from pegboard.web.writes import execute_write

@@ -4,7 +4,7 @@ from flask import Blueprint
 
 from pegboard.schemas.custody import AcceptTransferRequest, EndTransferRequest, OfferTransferRequest
 from pegboard.schemas.tools import ToolSchema
-from pegboard.services import transfers
+from pegboard.services.custody import transfers
 from pegboard.web.authentication import Access
 from pegboard.web.endpoint import define_endpoint
 from pegboard.web.writes import execute_write

@@ -11,7 +11,7 @@ from pegboard.schemas.users import (
     UserPage,
     UserSchema,
 )
-from pegboard.services import user_queries, users
+from pegboard.services.members import user_queries, users
 from pegboard.web.authentication import Access, get_acting_user
 from pegboard.web.endpoint import define_endpoint
 from pegboard.web.writes import execute_write

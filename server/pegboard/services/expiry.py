@@ -5,10 +5,10 @@ from pathlib import Path
 
 from sqlalchemy.orm import Session
 
-from pegboard.services.auth_rate_limit import delete_expired_request_counts
-from pegboard.services.photos import delete_expired_photos
-from pegboard.services.sign_in_codes import delete_expired_sign_in_states
-from pegboard.services.tokens import delete_expired_tokens
+from pegboard.services.auth.auth_rate_limit import delete_expired_request_counts
+from pegboard.services.auth.sign_in_codes import delete_expired_sign_in_states
+from pegboard.services.auth.tokens import delete_expired_tokens
+from pegboard.services.media.photos import delete_expired_photos
 
 
 def delete_expired_data(session: Session, media_directory: Path) -> None:

@@ -9,9 +9,9 @@ from werkzeug.utils import cached_property
 
 from pegboard.errors import ErrorCode, ForbiddenError, UnauthenticatedError
 from pegboard.extensions import get_engine
-from pegboard.services import tokens
+from pegboard.services.auth import tokens
+from pegboard.services.auth.tokens import Identity
 from pegboard.services.context import ActingUser
-from pegboard.services.tokens import Identity
 
 
 class Access(Enum):

@@ -7,7 +7,7 @@ from PIL import Image
 from sqlalchemy.orm import Session
 
 from pegboard.models import Organisation, Role, User
-from pegboard.services.tokens import issue_token
+from pegboard.services.auth.tokens import issue_token
 from tests.support.api_client import ApiClient, expect_success
 
 

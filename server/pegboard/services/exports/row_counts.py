@@ -6,7 +6,7 @@ from pegboard.models import Ticket, Tool
 from pegboard.schemas.events import EventFilter, EventQuery
 from pegboard.schemas.exports import ExportRowCounts
 from pegboard.services.context import ActingUser
-from pegboard.services.event_queries import build_event_conditions
+from pegboard.services.history.event_queries import build_event_conditions
 
 # A workbook is complete before its first byte is sent, so its size bounds the client's wait.
 MAX_XLSX_ROW_COUNT = 25_000

@@ -15,11 +15,11 @@ from pegboard.schemas.base import Page, PageQuery
 from pegboard.schemas.events import EventFilter, EventQuery
 from pegboard.schemas.tickets import TicketQuery
 from pegboard.services.context import ActingUser
-from pegboard.services.event_queries import list_events
 from pegboard.services.exports.columns import EVENT_COLUMNS, TICKET_COLUMNS, TOOL_COLUMNS
 from pegboard.services.exports.files import Cell, ExportTable
+from pegboard.services.history.event_queries import list_events
+from pegboard.services.maintenance.ticket_queries import list_tickets
 from pegboard.services.paging import fetch_rows
-from pegboard.services.ticket_queries import list_tickets
 
 QueryT = TypeVar("QueryT", bound=PageQuery)
 Records = Sequence[Mapping[str, Any]]

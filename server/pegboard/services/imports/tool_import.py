@@ -7,13 +7,13 @@ from sqlalchemy.orm import Session
 
 from pegboard.models import Tool
 from pegboard.schemas.imports import ImportColumn, ImportReport, ImportToolsRequest
-from pegboard.services.bulk_writes import insert_tools, update_tools
 from pegboard.services.context import ActingUser, WriteContext
 from pegboard.services.imports.plan import UPDATABLE_FIELDS, ImportPlan
 from pegboard.services.imports.rows import ParsedRows, parse_rows
 from pegboard.services.imports.table import describe_columns, read_table, resolve_mapping
+from pegboard.services.inventory.bulk_writes import insert_tools, update_tools
+from pegboard.services.inventory.tools import require_tool_capacity
 from pegboard.services.paging import fetch_rows
-from pegboard.services.tools import require_tool_capacity
 
 _SAMPLE_TOOL_COUNT = 3
 _SELECT_TOOLS = select(

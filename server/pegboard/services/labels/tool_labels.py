@@ -8,8 +8,8 @@ from sqlalchemy.orm import Session
 from pegboard.errors import ConflictError, ErrorCode, InvalidFieldsError, NotFoundError
 from pegboard.models import Organisation, Tool
 from pegboard.schemas.labels import BindLabelsRequest, BindLabelsResponse, LabelPdfRequest
-from pegboard.services.bulk_writes import update_tools
 from pegboard.services.context import ActingUser, WriteContext
+from pegboard.services.inventory.bulk_writes import update_tools
 from pegboard.services.labels.layouts import LAYOUTS
 from pegboard.services.labels.pdf import Label, LabelJob
 from pegboard.services.paging import fetch_rows

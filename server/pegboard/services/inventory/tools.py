@@ -16,9 +16,9 @@ from pegboard.schemas.tools import (
     UpdateToolRequest,
 )
 from pegboard.services.context import WriteContext
-from pegboard.services.events import record_event
-from pegboard.services.photos import attach_tool_photo
-from pegboard.services.tool_queries import lock_tool, serialise_tool
+from pegboard.services.history.events import record_event
+from pegboard.services.inventory.tool_queries import lock_tool, serialise_tool
+from pegboard.services.media.photos import attach_tool_photo
 
 # Every phone caches all of its organisation's tools.
 MAX_TOOL_COUNT = 25_000

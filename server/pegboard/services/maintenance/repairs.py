@@ -6,9 +6,9 @@ from pegboard.errors import ConflictError, ErrorCode
 from pegboard.models import Condition, EventType, Tool, ToolStatus
 from pegboard.schemas.tools import ToolNoteRequest, ToolSchema
 from pegboard.services.context import WriteContext
-from pegboard.services.events import record_event
-from pegboard.services.loans import clear_offer
-from pegboard.services.tool_queries import list_open_tickets, lock_tool, serialise_tool
+from pegboard.services.custody.loans import clear_offer
+from pegboard.services.history.events import record_event
+from pegboard.services.inventory.tool_queries import list_open_tickets, lock_tool, serialise_tool
 
 
 def mark_needs_repair(tool: Tool) -> None:

@@ -6,15 +6,15 @@ from pegboard.models import EventType, Tool, ToolStatus
 from pegboard.schemas.custody import ChangeDueTimeRequest, CheckOutRequest
 from pegboard.schemas.tools import ToolSchema
 from pegboard.services.context import WriteContext
-from pegboard.services.events import (
+from pegboard.services.custody.loans import require_current_loan, start_loan
+from pegboard.services.history.events import (
     CUSTODY_EVENT_TYPES,
     clamp_to_custody_change,
     has_later_event,
     record_event,
 )
-from pegboard.services.loans import require_current_loan, start_loan
-from pegboard.services.tool_queries import get_display_name, lock_tool, serialise_tool
-from pegboard.services.user_queries import require_active_recipient
+from pegboard.services.inventory.tool_queries import get_display_name, lock_tool, serialise_tool
+from pegboard.services.members.user_queries import require_active_recipient
 
 
 def check_out_tool(write: WriteContext, tool_id: UUID, request: CheckOutRequest) -> ToolSchema:

@@ -7,10 +7,10 @@ from pegboard.models import EventType, Tool, ToolStatus
 from pegboard.schemas.custody import AcceptTransferRequest, EndTransferRequest, OfferTransferRequest
 from pegboard.schemas.tools import ToolSchema
 from pegboard.services.context import WriteContext
-from pegboard.services.events import clamp_to_custody_change, record_event
-from pegboard.services.loans import clear_offer, start_loan
-from pegboard.services.tool_queries import lock_tool, serialise_tool
-from pegboard.services.user_queries import require_active_recipient
+from pegboard.services.custody.loans import clear_offer, start_loan
+from pegboard.services.history.events import clamp_to_custody_change, record_event
+from pegboard.services.inventory.tool_queries import lock_tool, serialise_tool
+from pegboard.services.members.user_queries import require_active_recipient
 
 
 def offer_transfer(write: WriteContext, tool_id: UUID, request: OfferTransferRequest) -> ToolSchema:

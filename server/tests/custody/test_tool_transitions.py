@@ -12,7 +12,7 @@ from tests.support.actions import check_in, check_out, get_tool, post_tool_actio
 from tests.support.clock import START_TIME
 from tests.support.factories import build_report, create_photo
 
-TABLE_PATH = Path(__file__).parents[2] / "contract" / "tool-transitions.json"
+TABLE_PATH = Path(__file__).parents[3] / "contract" / "tool-transitions.json"
 TRANSITIONS = json.loads(TABLE_PATH.read_text())
 
 

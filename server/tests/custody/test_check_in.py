@@ -64,7 +64,9 @@ def test_faulty_return_can_reuse_its_photo_for_the_ticket(employee, held_tool):
 
 
 def test_failure_between_event_and_ticket_leaves_neither(employee, held_tool, monkeypatch):
-    monkeypatch.setattr("pegboard.services.check_ins.open_ticket", Mock(side_effect=RuntimeError))
+    monkeypatch.setattr(
+        "pegboard.services.custody.check_ins.open_ticket", Mock(side_effect=RuntimeError)
+    )
 
     response = check_in(employee, held_tool, condition="not_working", ticket=build_report())
 

@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 
 from pegboard.models import Organisation, Role, Ticket, TicketStatus, Tool, User
 from pegboard.services.context import Mail, MailEnqueuer
-from pegboard.services.notifications import compose_notification, describe_tool
+from pegboard.services.mail.notifications import compose_notification, describe_tool
 
 # Local hours. The window lets a worker that was down at 07:00 catch up until noon.
 _SENDING_HOURS = range(7, 12)

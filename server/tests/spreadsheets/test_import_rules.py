@@ -207,7 +207,7 @@ def test_failure_after_the_insert_leaves_no_tool(admin, monkeypatch):
 @pytest.mark.usefixtures("tool")
 @pytest.mark.parametrize("dry_run", [False, True])
 def test_import_past_the_tool_limit_is_refused(admin, monkeypatch, dry_run):
-    monkeypatch.setattr("pegboard.services.tools.MAX_TOOL_COUNT", 4)
+    monkeypatch.setattr("pegboard.services.inventory.tools.MAX_TOOL_COUNT", 4)
 
     response = post_import(admin, UNTAGGED_FILE, dry_run=dry_run)
 

@@ -6,8 +6,8 @@ from sqlalchemy.orm import Session
 from pegboard.errors import ConflictError, ErrorCode, InviteRequiredError
 from pegboard.models import Organisation, Role
 from pegboard.schemas.accounts import Account, CreateOrganisationRequest, UpdateOrganisationRequest
-from pegboard.services import accounts
 from pegboard.services.context import ActingUser, WriteContext
+from pegboard.services.members import accounts
 from pegboard.settings import Settings
 
 

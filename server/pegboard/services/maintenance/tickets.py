@@ -11,14 +11,14 @@ from pegboard.schemas.tickets import (
     TicketDetail,
     UpdateTicketRequest,
 )
-from pegboard.services import notifications
 from pegboard.services.context import WriteContext
-from pegboard.services.events import record_event
-from pegboard.services.photos import attach_photos
-from pegboard.services.repairs import mark_needs_repair, record_good_condition
-from pegboard.services.ticket_queries import get_readable_ticket, get_ticket_detail
-from pegboard.services.tool_queries import list_open_tickets, lock_tool
-from pegboard.services.user_queries import get_user
+from pegboard.services.history.events import record_event
+from pegboard.services.inventory.tool_queries import list_open_tickets, lock_tool
+from pegboard.services.mail import notifications
+from pegboard.services.maintenance.repairs import mark_needs_repair, record_good_condition
+from pegboard.services.maintenance.ticket_queries import get_readable_ticket, get_ticket_detail
+from pegboard.services.media.photos import attach_photos
+from pegboard.services.members.user_queries import get_user
 
 _TRANSITIONS = {
     (TicketStatus.OPEN, TicketStatus.IN_PROGRESS),

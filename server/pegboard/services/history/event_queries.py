@@ -22,8 +22,8 @@ from pegboard.schemas.base import PageQuery
 from pegboard.schemas.events import EventPage, EventQuery, EventSchema
 from pegboard.schemas.fields import Instant
 from pegboard.services.context import ActingUser
+from pegboard.services.members.user_queries import get_user
 from pegboard.services.paging import BigInt, build_page, decode_cursor, fetch_rows
-from pegboard.services.user_queries import get_user
 
 _SORT_KEY = TypeAdapter(tuple[Instant, BigInt])
 _NEWEST_FIRST = (Event.occurred_at.desc(), Event.sequence.desc())

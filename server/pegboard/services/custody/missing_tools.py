@@ -5,16 +5,16 @@ from pegboard.errors import ConflictError, ErrorCode
 from pegboard.models import EventType, Tool, ToolStatus
 from pegboard.schemas.custody import MarkFoundRequest, ReportMissingRequest
 from pegboard.schemas.tools import ToolSchema
-from pegboard.services import notifications
 from pegboard.services.context import WriteContext
-from pegboard.services.events import (
+from pegboard.services.custody.loans import clear_offer, require_current_loan
+from pegboard.services.history.events import (
     CUSTODY_EVENT_TYPES,
     clamp_to_custody_change,
     has_later_event,
     record_event,
 )
-from pegboard.services.loans import clear_offer, require_current_loan
-from pegboard.services.tool_queries import lock_tool, serialise_tool
+from pegboard.services.inventory.tool_queries import lock_tool, serialise_tool
+from pegboard.services.mail import notifications
 
 
 def report_missing(write: WriteContext, tool_id: UUID, request: ReportMissingRequest) -> ToolSchema:

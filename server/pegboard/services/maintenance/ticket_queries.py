@@ -9,9 +9,9 @@ from pegboard.models import Ticket, TicketComment, TicketCount, TicketStatus, To
 from pegboard.schemas.fields import Instant
 from pegboard.schemas.tickets import TicketCounts, TicketDetail, TicketPage, TicketQuery
 from pegboard.services.context import ActingUser
-from pegboard.services.event_queries import list_ticket_events
+from pegboard.services.history.event_queries import list_ticket_events
+from pegboard.services.inventory.tool_queries import get_tool_detail
 from pegboard.services.paging import build_page, decode_cursor, fetch_rows
-from pegboard.services.tool_queries import get_tool_detail
 
 _SORT_KEY = TypeAdapter(tuple[Instant, UUID])
 

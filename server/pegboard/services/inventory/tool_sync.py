@@ -14,8 +14,8 @@ from pegboard.errors import BadRequestError, ErrorCode
 from pegboard.models import Organisation, Tool
 from pegboard.schemas.tools import ToolPage, ToolQuery, ToolSchema
 from pegboard.services.context import ActingUser
+from pegboard.services.inventory.tool_queries import SELECT_TOOLS
 from pegboard.services.paging import BigInt, decode_cursor, encode_cursor
-from pegboard.services.tool_queries import SELECT_TOOLS
 
 _SORT_KEY = TypeAdapter(tuple[BigInt, UUID])
 _FIRST_SORT_KEY = (0, UUID(int=0))

@@ -10,8 +10,8 @@ from sqlalchemy.orm import Session
 from pegboard.errors import BadRequestError, ErrorCode, NotFoundError
 from pegboard.models import Photo
 from pegboard.schemas.media import UploadPhotoResponse
-from pegboard.services import photo_files
 from pegboard.services.context import ActingUser, WriteContext
+from pegboard.services.media import photo_files
 
 _UNATTACHED_LIFETIME = timedelta(days=30)
 # Outlasts a write that attaches a photo just before it expires.

@@ -145,7 +145,7 @@ def test_confirmation_for_another_tool_does_not_move_the_label(admin, tool):
 
 @pytest.mark.usefixtures("tool")
 def test_tool_count_is_limited(admin, monkeypatch):
-    monkeypatch.setattr("pegboard.services.tools.MAX_TOOL_COUNT", 1)
+    monkeypatch.setattr("pegboard.services.inventory.tools.MAX_TOOL_COUNT", 1)
 
     assert get_error(admin.post("/tools", name="Saw", asset_tag="S-01")) == (409, "limit_exceeded")
 

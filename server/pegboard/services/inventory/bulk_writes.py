@@ -8,7 +8,7 @@ from sqlalchemy import JSON, TableValuedAlias, cast, func, insert, literal, sele
 
 from pegboard.models import Event, EventType, Tool
 from pegboard.services.context import WriteContext
-from pegboard.services.events import allocate_event_client_id
+from pegboard.services.history.events import allocate_event_client_id
 
 # Values by column name. Every row of a call has the same keys, including `id`.
 Rows = Sequence[Mapping[str, object]]

@@ -8,14 +8,14 @@ from pegboard.models import Condition, Event, EventType, Tool
 from pegboard.schemas.custody import CheckInRequest
 from pegboard.schemas.tools import ToolNoteRequest, ToolSchema
 from pegboard.services.context import WriteContext
-from pegboard.services.events import clamp_to_custody_change, record_event
-from pegboard.services.loans import end_loan, require_current_loan
-from pegboard.services.missing_tools import mark_missing
-from pegboard.services.photos import attach_return_photos
-from pegboard.services.repairs import mark_needs_repair
-from pegboard.services.tickets import open_ticket
-from pegboard.services.tool_queries import get_display_name, lock_tool, serialise_tool
-from pegboard.services.tools import retire_tool
+from pegboard.services.custody.loans import end_loan, require_current_loan
+from pegboard.services.custody.missing_tools import mark_missing
+from pegboard.services.history.events import clamp_to_custody_change, record_event
+from pegboard.services.inventory.tool_queries import get_display_name, lock_tool, serialise_tool
+from pegboard.services.inventory.tools import retire_tool
+from pegboard.services.maintenance.repairs import mark_needs_repair
+from pegboard.services.maintenance.tickets import open_ticket
+from pegboard.services.media.photos import attach_return_photos
 
 
 def check_in_tool(write: WriteContext, tool_id: UUID, request: CheckInRequest) -> ToolSchema:

@@ -7,12 +7,12 @@ from sqlalchemy.orm import Session
 from pegboard.errors import UserDeactivatedError
 from pegboard.models import Invite
 from pegboard.schemas.accounts import VerifyCodeRequest, VerifyCodeResponse
-from pegboard.services import accounts
+from pegboard.services.auth.sign_in_codes import consume_code
+from pegboard.services.auth.tokens import issue_token
 from pegboard.services.context import increment_revision
-from pegboard.services.invites import IS_PENDING
-from pegboard.services.organisations import require_creation_right
-from pegboard.services.sign_in_codes import consume_code
-from pegboard.services.tokens import issue_token
+from pegboard.services.members import accounts
+from pegboard.services.members.invites import IS_PENDING
+from pegboard.services.members.organisations import require_creation_right
 from pegboard.settings import Settings
 
 

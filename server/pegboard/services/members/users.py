@@ -9,11 +9,11 @@ from pegboard.errors import ConflictError, ErrorCode
 from pegboard.models import EventType, Role, Tool, User
 from pegboard.schemas.errors import HeldTool
 from pegboard.schemas.users import CheckInAndDeactivateRequest, UpdateUserRequest, UserSchema
-from pegboard.services import tokens
-from pegboard.services.check_ins import force_check_in
+from pegboard.services.auth import tokens
 from pegboard.services.context import WriteContext
-from pegboard.services.transfers import end_offer
-from pegboard.services.user_queries import get_user
+from pegboard.services.custody.check_ins import force_check_in
+from pegboard.services.custody.transfers import end_offer
+from pegboard.services.members.user_queries import get_user
 
 
 def update_user(write: WriteContext, user_id: UUID, request: UpdateUserRequest) -> UserSchema:

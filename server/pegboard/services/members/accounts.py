@@ -14,7 +14,7 @@ from pegboard.schemas.accounts import (
     UpdateProfileRequest,
 )
 from pegboard.services.context import WriteContext
-from pegboard.services.events import stamp_tool
+from pegboard.services.history.events import stamp_tool
 
 _USER_CREATION_LOCK_ID = 1
 

@@ -1,0 +1,1 @@
+"""Sign-in by mailed code, its rate limits, and bearer tokens."""

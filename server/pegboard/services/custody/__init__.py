@@ -1,0 +1,1 @@
+"""Who holds a tool: check-outs, check-ins, transfers and missing reports."""

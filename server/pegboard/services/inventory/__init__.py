@@ -1,0 +1,1 @@
+"""The list of tools: editing it, reading it and syncing it to phones."""

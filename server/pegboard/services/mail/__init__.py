@@ -1,0 +1,1 @@
+"""Notification mail, which a user can turn off."""

@@ -1,0 +1,1 @@
+"""Repair tickets and their effect on a tool's status."""

@@ -1,0 +1,1 @@
+"""Uploaded photos: their rows and their files."""
