@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router';
+import { useFocusEffect } from 'expo-router';
 import { useRef, useState } from 'react';
 
 import type { Tool } from '@/api/generated';
@@ -27,12 +27,19 @@ export function showOutcomeToast(status: 'synced' | 'pending', text: SuccessText
 
 /** Runs a sheet that submits once: the result, the discard guard and closing. */
 export function useSheetSubmission(cachedTool: Tool, hasDraft: boolean) {
-  const navigation = useNavigation();
+  const isOpenRef = useRef(false);
   const [submittedTool, setSubmittedTool] = useState<Tool | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   // Taps can arrive before the render that disables the button, and each would close a route.
   const isSubmittingRef = useRef(false);
   const { releaseGuard } = useDiscardGuard(hasDraft && submittedTool === null);
+
+  useFocusEffect(() => {
+    isOpenRef.current = true;
+    return () => {
+      isOpenRef.current = false;
+    };
+  });
 
   async function runAndClose(
     submit: () => Promise<SubmitOutcome>,
@@ -44,7 +51,7 @@ export function useSheetSubmission(cachedTool: Tool, hasDraft: boolean) {
     setErrorMessage(null);
 
     const outcome = await submit();
-    const isOpen = navigation.isFocused();
+    const isOpen = isOpenRef.current;
     if (isAccepted(outcome)) {
       releaseGuard();
       if (isOpen) goBack();
