@@ -25,6 +25,11 @@
       div:has(+ input[role='switch']) {
         background-color: white !important;
       }
+      /* A covered screen keeps its layout, or FlashList measures 0-high rows and mounts them all. */
+      div[aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
