@@ -16,6 +16,13 @@ export interface PhoneOptions {
   beforeStart?: (page: Page) => Promise<unknown>;
 }
 
+/** Runs in the page. Chromium drops a query's change event if `matches` is read before it. */
+function preserveMediaChangeEvents(): void {
+  const matchMedia = window.matchMedia.bind(window);
+  window.matchMedia = (query) =>
+    Object.defineProperty(matchMedia(query), 'matches', { get: () => matchMedia(query).matches });
+}
+
 /** One installation of the app, with its own storage, camera and network. */
 export class Phone {
   private readonly scene: CameraScene = { permission: 'granted', labelUrl: null };
@@ -29,6 +36,7 @@ export class Phone {
     await servePreviewFiles(context);
     await context.exposeFunction('getCameraScene', () => this.scene);
     await context.addInitScript(installFakeCamera);
+    await context.addInitScript(preserveMediaChangeEvents);
     await context.addInitScript(
       (testOptions) => {
         window.testOptions = testOptions;

@@ -30,13 +30,6 @@ const AXE_RULES = [
   'role-img-alt',
 ];
 
-async function setColorScheme(page: Page, colorScheme: 'light' | 'dark'): Promise<void> {
-  await page.emulateMedia({ colorScheme });
-  // Chromium sends the change event with the next frame, and drops it if a render that a resize
-  // causes reads the media query first.
-  await page.evaluate(() => new Promise(requestAnimationFrame));
-}
-
 /** Returns the first screenshot that equals the one before it. */
 async function takeStableScreenshot(page: Page): Promise<Buffer> {
   let image: Buffer = Buffer.alloc(0);
@@ -78,7 +71,7 @@ export async function captureVariants(page: Page, name: string): Promise<void> {
   const devTools = await page.context().newCDPSession(page);
   const images: Buffer[] = [];
   for (const { viewport, insets, colorScheme } of VARIANTS) {
-    await setColorScheme(page, colorScheme);
+    await page.emulateMedia({ colorScheme });
     await page.setViewportSize(viewport);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
 
