@@ -8,6 +8,9 @@ import psycopg
 from psycopg.sql import SQL, Identifier
 from sqlalchemy import make_url
 
+# A cluster that was initialised in the C locale defaults to SQL_ASCII.
+_CREATE_DATABASE = SQL("CREATE DATABASE {} TEMPLATE template0 ENCODING 'UTF8'")
+
 
 def connect_to_server(database_url: str) -> psycopg.Connection:
     try:
@@ -25,13 +28,13 @@ def create_database_if_missing(database_url: str) -> None:
         if not connection.execute(
             "SELECT 1 FROM pg_database WHERE datname = %s", [name]
         ).fetchone():
-            connection.execute(SQL("CREATE DATABASE {}").format(Identifier(name)))
+            connection.execute(_CREATE_DATABASE.format(Identifier(name)))
 
 
 @contextmanager
 def create_temporary_database(database_url: str) -> Iterator[str]:
     """Yield the URL of a new, uniquely named database on the same server."""
-    name = f"pegboard_e2e_{uuid4().hex}"
+    name = f"pegboard_test_{uuid4().hex}"
     temporary_url = make_url(database_url).set(database=name).render_as_string(hide_password=False)
     create_database_if_missing(temporary_url)
     try:

@@ -8,7 +8,7 @@ from pegboard.settings import Settings
 from tests.support.actions import check_out
 from tests.support.api_client import ApiClient, expect_success
 from tests.support.clock import START_TIME
-from tests.support.databases import create_temporary_database, delete_all_rows
+from tests.support.databases import create_migrated_database, delete_all_rows
 from tests.support.factories import create_member, create_organisation, create_tool
 from tests.support.mailbox import Mailbox, run_smtp_server
 
@@ -21,7 +21,7 @@ def mailbox():
 
 @pytest.fixture(scope="session")
 def shared_app(mailbox, tmp_path_factory):
-    with create_temporary_database() as database_url:
+    with create_migrated_database() as database_url:
         settings = Settings(
             database_url=database_url,
             redis_url="",

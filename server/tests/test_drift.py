@@ -7,7 +7,7 @@ from sqlalchemy import CheckConstraint, Enum, inspect
 from pegboard.migrations import create_alembic_config
 from pegboard.models import Base
 from pegboard.openapi import generate_openapi_json
-from tests.support.databases import create_temporary_database
+from tests.support.databases import create_migrated_database
 
 
 def test_openapi_file_matches_the_routes():
@@ -41,7 +41,7 @@ def test_check_constraints_match_the_models(engine):
 
 
 def test_migrations_can_be_reverted_and_reapplied():
-    with create_temporary_database() as database_url:
+    with create_migrated_database() as database_url:
         config = create_alembic_config(database_url)
 
         command.downgrade(config, "base")

@@ -33,10 +33,8 @@ PEOPLE = [
     Person("Owen Walsh", "employee"),
 ]
 
-TOOL_ROWS = {
-    row["asset_tag"]: row
-    for row in csv.DictReader(Path(__file__).with_name("tools.csv").read_text().splitlines())
-}
+TOOLS_CSV = Path(__file__).with_name("tools.csv").read_text(encoding="utf-8")
+TOOL_ROWS = {row["asset_tag"]: row for row in csv.DictReader(TOOLS_CSV.splitlines())}
 UNLABELLED_TAGS = {"B-04", "C-04", "C-05", "H-17", "M-05", "V-02"}
 PHOTOGRAPHED_TAGS = {"D-03", "D-05", "H-05", "L-04", "P-02", "S-08", "T-01"}
 
