@@ -131,13 +131,13 @@ def test_export_has_each_row_of_every_page_once(admin, monkeypatch, resource, ta
 
 @pytest.mark.usefixtures("tool")
 @pytest.mark.parametrize("resource", ["tools", "events"])
-def test_paused_download_holds_no_database_connection(app, admin, engine, resource):
+def test_paused_download_holds_no_database_connection(app, admin, resource):
     with app.test_client().get(f"/exports/{resource}", headers=admin.headers) as response:
         chunks = response.iter_encoded()
         _header, first_page = next(chunks), next(chunks)
 
         assert b"D-01" in first_page
-        assert engine.pool.checkedout() == 0
+        assert app.extensions["read_engine"].pool.checkedout() == 0
 
 
 def test_only_csv_is_available_above_the_xlsx_limit(admin, monkeypatch):
