@@ -51,7 +51,7 @@ class TicketComment(Base):
 
 
 class TicketCount(Base):
-    """Maintained by a trigger on `tickets`, so that counting does not slow as tickets pile up."""
+    """Maintained by a trigger on `tickets`, so that counting needs no scan of that table."""
 
     __tablename__ = "ticket_counts"
 

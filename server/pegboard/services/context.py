@@ -1,3 +1,5 @@
+"""The values that services take and produce: the acting user, the current write and mail."""
+
 from collections.abc import Callable
 from dataclasses import dataclass, field
 from datetime import UTC, datetime, timedelta

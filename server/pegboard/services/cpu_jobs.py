@@ -1,3 +1,5 @@
+"""Runs blocking work outside gevent's event loop."""
+
 from collections.abc import Callable
 from contextvars import copy_context
 from threading import Lock

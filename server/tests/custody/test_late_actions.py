@@ -112,7 +112,7 @@ def test_late_missing_report_does_not_mark_a_returned_tool(clock, admin, employe
     assert get_error(response) == (409, "stale_action")
 
 
-def test_late_missing_report_yields_to_the_reporters_own_return(clock, admin, held_tool):
+def test_missing_report_before_the_reporters_own_return_is_stale(clock, admin, held_tool):
     clock.shift(timedelta(hours=2))
     force_check_in(admin, held_tool, is_back=True)
 
@@ -159,7 +159,7 @@ def test_late_find_does_not_clear_a_later_missing_report(employee, colleague, he
     assert get_error(response) == (409, "stale_action")
 
 
-def test_late_check_out_explains_a_tool_reported_missing_since(admin, employee, tool):
+def test_late_check_out_clears_a_later_missing_report(admin, employee, tool):
     report_missing(admin, tool)
 
     loan = check_out(employee, tool, occurred_at=format_time(hours=-1)).json

@@ -125,12 +125,17 @@ def test_longest_text_is_shortened_to_fit_the_label(admin):
     assert max(item.get_bounds()[2] for item in page.get_objects()) < 13.5 + 189
 
 
-def test_blank_label_shows_its_value_and_writes_nothing(admin):
-    revision = admin.get("/tools").json["revision"]
-
+def test_blank_label_shows_its_value(admin):
     (page,) = render_labels(admin, blank_count=1)
 
     assert read_lines(page) == [*decode_codes(page), "Northside Electric"]
+
+
+def test_rendering_labels_writes_nothing(admin):
+    revision = admin.get("/tools").json["revision"]
+
+    render_labels(admin, blank_count=1)
+
     assert admin.get("/tools").json["revision"] == revision
 
 

@@ -30,7 +30,7 @@ def test_overdue_tool_is_mailed_to_its_holder_and_admins(clock, admin, employee,
 
 
 @pytest.mark.usefixtures("held_tool")
-def test_no_digest_goes_out_with_nothing_to_say(clock, mailbox):
+def test_empty_digest_is_not_sent(clock, mailbox):
     run_digest_task(clock, MORNING_BEFORE_DUE)
 
     assert mailbox.messages == []
@@ -68,7 +68,7 @@ def test_digest_skips_a_user_who_turned_mail_off(clock, admin, employee, mailbox
         (datetime(2027, 3, 13, tzinfo=UTC), ["13 Mar 07:00", "14 Mar 07:00", "15 Mar 07:00"]),
     ],
 )
-def test_digest_goes_out_once_a_day_across_daylight_saving(
+def test_digest_is_sent_once_a_day_across_daylight_saving(
     clock, employee, mailbox, start_time, expected_times
 ):
     for index in range(3 * 48):
@@ -92,7 +92,7 @@ def test_parallel_tasks_send_one_digest(clock, employee, mailbox):
 
 
 @pytest.mark.usefixtures("held_tool")
-def test_digest_that_could_not_be_enqueued_goes_out_on_the_next_run(
+def test_digest_that_could_not_be_enqueued_is_sent_on_the_next_run(
     clock, employee, mailbox, monkeypatch
 ):
     with monkeypatch.context() as patch:

@@ -35,12 +35,12 @@ def test_role_change_applies_to_the_next_request(admin, employee):
 
 
 @pytest.mark.parametrize("change", [{"role": "employee"}, {"active": False}])
-def test_last_admin_cannot_step_down(admin, change):
+def test_last_admin_cannot_be_demoted_or_deactivated(admin, change):
     assert get_error(update_user(admin, admin, **change)) == (409, "last_admin")
 
 
 @pytest.mark.usefixtures("second_admin")
-def test_admin_can_step_down_when_another_remains(admin):
+def test_admin_can_demote_themself_when_another_remains(admin):
     assert update_user(admin, admin, role="employee").json["role"] == "employee"
 
 

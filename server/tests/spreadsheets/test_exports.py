@@ -17,7 +17,7 @@ FORMULAS = ["=1+1", "+1+1", "-1+1", "@SUM(A1)"]
 
 
 @pytest.fixture
-def awkward_tools(admin):
+def edge_case_tools(admin):
     create_tool(admin, name='Drill, 1/2"', asset_tag="00120", location="München", qr_value="007")
     create_tool(admin, name="=1+1", asset_tag="'=2", model="a;=3", default_due_days=3)
     create_tool(admin, name="<r>电钻</r>", serial_number="_x0041_", qr_value="01\x1d21\n")
@@ -25,7 +25,7 @@ def awkward_tools(admin):
     create_ticket(admin, create_tool(admin), severity="high")
 
 
-@pytest.mark.usefixtures("awkward_tools")
+@pytest.mark.usefixtures("edge_case_tools")
 @pytest.mark.parametrize("export_format", ["csv", "xlsx"])
 def test_import_of_an_export_gives_the_same_tools(admin, other_org_admin, export_format):
     content = admin.get("/exports/tools", format=export_format).data

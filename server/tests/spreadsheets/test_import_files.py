@@ -112,7 +112,7 @@ def test_unquoted_comma_is_an_error_instead_of_shifted_values(admin, last_cell):
     assert report["errors"][0]["message"].startswith("More cells than the header row")
 
 
-def test_unclosed_quote_does_not_swallow_the_next_rows(admin):
+def test_unclosed_quote_is_refused_with_its_row_number(admin):
     response = post_import(admin, build_csv("Name,Tag,Notes", 'Drill,D-01,"old', "Saw,S-01,"))
 
     assert response.json["message"].startswith("Row 2 has a quotation mark that is not closed")

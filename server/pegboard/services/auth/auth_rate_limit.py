@@ -1,3 +1,5 @@
+"""The hourly limit on `/auth` requests per IP address."""
+
 from datetime import UTC, datetime, timedelta
 
 from sqlalchemy import case, delete

@@ -1,3 +1,5 @@
+"""Exchanges a correct code for a token, and creates the user of an invited address."""
+
 from dataclasses import dataclass
 from datetime import UTC, datetime
 

@@ -101,7 +101,7 @@ def _count_failure(state: SignInState, now: datetime) -> None:
 
 
 def _hash_code(settings: Settings, email: str, code: str) -> bytes:
-    """Use a keyed hash, since a plain hash of six digits is reversed in an instant."""
+    """Use a keyed hash, since a plain hash of six digits can be brute-forced."""
     key = settings.secret_key.get_secret_value().encode()
     return hmac.digest(key, f"{email} {code}".encode(), "sha256")
 

@@ -1,3 +1,5 @@
+"""Ending a loan: a return with photos, a forced check-in, or a write-off."""
+
 from datetime import datetime
 from uuid import UUID
 

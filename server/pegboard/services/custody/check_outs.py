@@ -1,3 +1,5 @@
+"""Starting a loan and changing its due time."""
+
 from datetime import datetime, timedelta
 from uuid import UUID
 

@@ -1,3 +1,5 @@
+"""Encodes an export's rows as CSV or XLSX."""
+
 import csv
 from codecs import BOM_UTF8
 from collections.abc import Iterable, Iterator, Sequence

@@ -1,3 +1,5 @@
+"""Counts an export's rows up to the XLSX limit."""
+
 from sqlalchemy import ColumnElement, func, literal, select
 from sqlalchemy.orm import Session
 

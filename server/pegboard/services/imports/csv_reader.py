@@ -61,7 +61,7 @@ def _read_records(lines: list[str], delimiter: str) -> Iterator[list[str]]:
     try:
         for cells in reader:
             if reader.line_num - line_index > 1:
-                # Only the strict parser notices that a stray quote has swallowed the next rows.
+                # Only the strict parser detects an unclosed quote that joins several rows.
                 record_lines = [line.rstrip() for line in lines[line_index : reader.line_num]]
                 next(create_reader(record_lines, strict=True))
             yield [_unescape_cell(cell) for cell in cells]

@@ -1,3 +1,5 @@
+"""The steps of an import that its route calls: parse, then preview or apply."""
+
 from dataclasses import dataclass
 from operator import attrgetter
 from uuid import UUID

@@ -1,3 +1,5 @@
+"""Loads one tool, for a read or locked for a write, and builds its response."""
+
 from uuid import UUID
 
 from sqlalchemy import bindparam, select

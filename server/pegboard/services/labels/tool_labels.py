@@ -1,3 +1,5 @@
+"""Binds random QR values to tools, and collects the labels of a PDF."""
+
 import secrets
 from typing import Any
 from uuid import UUID
