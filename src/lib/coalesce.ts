@@ -22,23 +22,35 @@ export function coalesceCalls<Result>(task: () => Promise<Result>): () => Promis
   };
 }
 
-/** Runs `task` at once, and at most once more per `intervalMs` for as long as calls keep coming. */
+/**
+ * Runs `task` at once, and at most once more per interval for as long as calls keep coming. The
+ * interval doubles up to `maxIntervalMs`, and resets after one that had no call.
+ */
 export function throttleCalls(
   task: () => void,
-  intervalMs: number,
+  minIntervalMs: number,
+  maxIntervalMs = minIntervalMs,
 ): { request: () => void; cancel: () => void } {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isRequested = false;
 
-  function request(): void {
-    isRequested = timer !== undefined;
-    if (isRequested) return;
+  function runTask(intervalMs: number): void {
+    isRequested = false;
     timer = setTimeout(() => {
       timer = undefined;
-      if (isRequested) request();
+      if (isRequested) runTask(Math.min(intervalMs * 2, maxIntervalMs));
     }, intervalMs);
     task();
   }
 
-  return { request, cancel: () => clearTimeout(timer) };
+  return {
+    request() {
+      if (timer === undefined) runTask(minIntervalMs);
+      else isRequested = true;
+    },
+    cancel() {
+      clearTimeout(timer);
+      timer = undefined;
+    },
+  };
 }

@@ -1,4 +1,5 @@
 import type { Unsubscribe } from '@/device/subscription';
+import { throttleCalls } from '@/lib/coalesce';
 
 import type { SyncServices } from './sync-store';
 
@@ -12,16 +13,22 @@ interface TriggerHandlers {
 
 const POLL_INTERVAL_MS = 60_000;
 
+// Every phone is told of every change, so the load grows with the square of the crew's size.
+const MIN_CHANGE_INTERVAL_MS = 1000;
+const MAX_CHANGE_INTERVAL_MS = 10_000;
+
 /** Watches the network, and while the app is in the foreground, the socket and the poll timer. */
 export function subscribeToTriggers(
   { api, foreground, network }: SyncServices,
   token: string,
   { onResume, onPossibleChange, onDisconnect }: TriggerHandlers,
 ): Unsubscribe {
+  const throttle = throttleCalls(onPossibleChange, MIN_CHANGE_INTERVAL_MS, MAX_CHANGE_INTERVAL_MS);
   let pollTimer: ReturnType<typeof setInterval> | undefined;
   let unsubscribeFromChanges: Unsubscribe | undefined;
 
   function stopLiveUpdates(): void {
+    throttle.cancel();
     clearInterval(pollTimer);
     unsubscribeFromChanges?.();
     unsubscribeFromChanges = undefined;
@@ -30,11 +37,11 @@ export function subscribeToTriggers(
   function handleForeground(isForeground: boolean): void {
     stopLiveUpdates();
     if (!isForeground) return;
-    pollTimer = setInterval(onPossibleChange, POLL_INTERVAL_MS);
+    pollTimer = setInterval(throttle.request, POLL_INTERVAL_MS);
     unsubscribeFromChanges = api.subscribeToChanges({
       baseUrl: api.baseUrl,
       token,
-      onChange: onPossibleChange,
+      onChange: throttle.request,
     });
     onResume();
   }

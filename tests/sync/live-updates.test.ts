@@ -1,3 +1,5 @@
+import type { FakeApi } from '../../dev/fake-api';
+
 import { buildCheckOut, startScenario } from './scenario';
 import { advanceTime } from './test-phone';
 
@@ -26,6 +28,36 @@ it('pulls twice for a burst of 100 changes, and misses none', async () => {
 
   expect(fakeApi.listRequests('GET /tools')).toHaveLength(requestCount + 2);
   expect(phone.getTools()).toHaveLength(database.tools.size);
+});
+
+describe('with two changes a second', () => {
+  async function announceChanges(fakeApi: FakeApi, durationMs: number) {
+    for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += 500) {
+      fakeApi.announceChange();
+      await advanceTime(500);
+    }
+  }
+
+  it('slows to six pulls a minute', async () => {
+    const { fakeApi } = await startScenario();
+    await announceChanges(fakeApi, 30_000);
+    const requestCount = fakeApi.listRequests('GET /tools').length;
+
+    await announceChanges(fakeApi, 60_000);
+
+    expect(fakeApi.listRequests('GET /tools').length - requestCount).toBe(6);
+  });
+
+  it('still pulls at once for a scan', async () => {
+    const { phone, fakeApi, drill, maya, checkOutAsMaya } = await startScenario();
+    await announceChanges(fakeApi, 30_000);
+    checkOutAsMaya(drill);
+
+    phone.engine.requestPull();
+    await advanceTime();
+
+    expect(phone.getTool(drill.id)?.holder_id).toBe(maya.id);
+  });
 });
 
 it('pulls again for a change that is announced during a slow pull', async () => {
