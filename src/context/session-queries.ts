@@ -22,7 +22,7 @@ export class SessionQueries {
   private unsubscribeFromClient: Unsubscribe | undefined;
 
   // Invalidating cancels a running refetch, so a stream of changes must wait for it to finish.
-  private readonly invalidateAll = coalesceCalls(() => this.client.invalidateQueries());
+  private readonly invalidateAll = coalesceCalls(() => this.invalidateQueries());
 
   constructor(private readonly persister: Persister) {}
 
@@ -52,5 +52,14 @@ export class SessionQueries {
   /** Also cancels a save that is waiting for the persister's throttle. */
   async deleteStoredQueries(): Promise<void> {
     await this.persister.removeClient();
+  }
+
+  private async invalidateQueries(): Promise<void> {
+    // Invalidation reuses a query's first fetch, whose response may be older than the change.
+    const loadingQueries = this.client
+      .getQueryCache()
+      .findAll({ fetchStatus: 'fetching', predicate: (query) => query.state.data === undefined });
+    await this.client.invalidateQueries();
+    await this.client.invalidateQueries({ predicate: (query) => loadingQueries.includes(query) });
   }
 }
