@@ -31,6 +31,10 @@ class UniqueKeyIndex {
     this.toolsByKey.set(key, others ?? []);
   }
 
+  clearTools(): void {
+    this.toolsByKey.clear();
+  }
+
   findTool(key: string): Tool | undefined {
     return this.toolsByKey.get(key)?.[0];
   }
@@ -61,6 +65,13 @@ export class ToolIndex {
       this.tags.addTool(tool);
     }
     this.entries = updateToolEntries(this.entries, changedTools);
+  }
+
+  clearTools(): void {
+    this.entries = [];
+    this.toolsById.clear();
+    this.labels.clearTools();
+    this.tags.clearTools();
   }
 
   getTool(toolId: string): Tool | undefined {

@@ -82,6 +82,7 @@ export class SyncEngine {
       signal,
       repository: new ToolRepository(storage, userId),
       onToolsChanged: (toolIds) => view.refreshTools(toolIds),
+      onToolsCleared: () => view.clearTools(),
       onPulled: onSynced,
     });
   }

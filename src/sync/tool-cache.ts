@@ -12,15 +12,20 @@ interface ToolCacheOptions {
   store: SyncStore;
   signal: AbortSignal;
   onToolsChanged: (toolIds: string[]) => void;
+  onToolsCleared: () => void;
   /** `hasChanged` is true if any of the organisation's data changed since the previous pull. */
   onPulled: (hasChanged: boolean) => void;
 }
 
 const PAGE_SIZE = 1000;
 
+function createEmptySnapshot(): ToolSnapshot {
+  return { tools: [], cursor: null, syncedAt: null };
+}
+
 /** The server's copy of every tool, without any pending action, in memory and in storage. */
 export class ToolCache {
-  private snapshot: ToolSnapshot = { tools: [], cursor: null, syncedAt: null };
+  private snapshot = createEmptySnapshot();
   private readonly indexesById = new Map<string, number>();
   private readonly unsavedIndexes = new Set<number>();
   private organisationRevision: number | null = null;
@@ -88,8 +93,18 @@ export class ToolCache {
       return await api.listTools({ cursor: this.snapshot.cursor, limit: PAGE_SIZE });
     } catch (error) {
       if (!hasErrorCode(error, 'invalid_cursor')) throw error;
+      // A server restored from a backup has lower revisions than the cache, and may lack tools.
+      await this.clearTools();
       return api.listTools({ limit: PAGE_SIZE });
     }
+  }
+
+  private async clearTools(): Promise<void> {
+    this.snapshot = createEmptySnapshot();
+    this.indexesById.clear();
+    this.options.store.setState({ lastSyncedAt: null });
+    this.options.onToolsCleared();
+    await this.saveTools();
   }
 
   private async saveChanges(): Promise<void> {

@@ -30,6 +30,11 @@ export class ToolView {
     });
   }
 
+  clearTools(): void {
+    this.index.clearTools();
+    this.store.setState({ toolEntries: this.index.entries });
+  }
+
   refreshTools(toolIds: readonly string[]): void {
     if (toolIds.length === 0) return;
     const toolsById = new Map<string, Tool>();

@@ -58,6 +58,37 @@ it.each([
   expect(phone.photoStore.paths.size).toBe(1);
 });
 
+describe('after the server is restored from a backup', () => {
+  async function restoreBackup() {
+    const scenario = await startScenario();
+    const { phone, database, drill, checkOutAsMaya } = scenario;
+    const backup = { tools: new Map(database.tools), revision: database.revision };
+    checkOutAsMaya(drill);
+    database.addTool();
+    await phone.engine.pullTools();
+    Object.assign(database, backup);
+    return scenario;
+  }
+
+  it('drops the tools and revisions that are newer than the backup', async () => {
+    const { phone, drill, saw } = await restoreBackup();
+
+    await phone.engine.pullTools();
+
+    expect(phone.getTools()).toEqual([drill, saw]);
+  });
+
+  it('opens the restored tools after a restart offline', async () => {
+    const { phone, drill, saw, setOnline } = await restoreBackup();
+    await phone.engine.pullTools();
+    await setOnline(false);
+
+    await phone.startApp();
+
+    expect(phone.getTools()).toEqual([drill, saw]);
+  });
+});
+
 it('never stores a cursor that is ahead of the stored tools', async () => {
   const { phone, drill, maya, checkOutAsMaya } = await startScenario();
   jest.spyOn(console, 'warn').mockImplementation();

@@ -55,7 +55,9 @@ export const toolRoutes = [
     ({ database, query: { cursor, limit = 50 }, requireUser }) => {
       requireUser();
       const seenRevision = Number(cursor ?? 0);
-      if (Number.isNaN(seenRevision)) throw new Refusal(400, 'invalid_cursor', 'Invalid cursor');
+      if (Number.isNaN(seenRevision) || seenRevision > database.revision) {
+        throw new Refusal(400, 'invalid_cursor', 'Invalid cursor');
+      }
       const tools = [...database.tools.values()].filter((tool) => tool.revision > seenRevision);
       const items = tools.slice(0, limit);
       return {
