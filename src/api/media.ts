@@ -1,8 +1,9 @@
 import type { AxiosInstance } from 'axios';
+import { z } from 'zod';
 
 import type { Services } from '@/device/services';
 
-import { createAuthHeaders, getResponseData } from './client';
+import { createAuthHeaders } from './client';
 import type { UploadPhotoResponse } from './generated';
 
 export type MediaSize = 'full' | 'thumbnail';
@@ -14,15 +15,17 @@ export interface MediaSource {
 
 const UPLOAD_TIMEOUT_MS = 60_000;
 
+// A captive portal's JSON must not count as an upload.
+const uploadResponseSchema: z.ZodType<UploadPhotoResponse> = z.object({ key: z.string() });
+
 export function createMediaApi(http: AxiosInstance, appendFile: Services['appendFile']) {
   return {
     uploadPhoto: async (uri: string, clientId: string) => {
       const form = new FormData();
       form.append('client_id', clientId);
       await appendFile(form, 'file', { uri, name: 'photo.jpg', type: 'image/jpeg' });
-      return http
-        .postForm<UploadPhotoResponse>('/media', form, { timeout: UPLOAD_TIMEOUT_MS })
-        .then(getResponseData);
+      const { data } = await http.postForm<unknown>('/media', form, { timeout: UPLOAD_TIMEOUT_MS });
+      return uploadResponseSchema.parse(data);
     },
   };
 }

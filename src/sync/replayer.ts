@@ -21,9 +21,6 @@ interface ReplayerOptions {
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
-const MISSING_PHOTO_MESSAGE =
-  'The return photo is no longer on this phone. Check the tool in again with a new photo.';
-
 /** Doubles with each attempt. The jitter keeps a crew's phones from retrying in step. */
 export function getRetryDelay(attempts: number): number {
   const maxDelay = Math.min(MAX_RETRY_DELAY_MS, MIN_RETRY_DELAY_MS * 2 ** attempts);
@@ -82,7 +79,8 @@ export class Replayer {
       is_failed: isFailed,
       attempts: action.attempts + 1,
       reply_count: action.reply_count + (isUnanswered ? 0 : 1),
-      last_error: isPhotoMissing ? MISSING_PHOTO_MESSAGE : getErrorMessage(error),
+      last_error: isPhotoMissing ? error.reason : getErrorMessage(error),
+      ...(isPhotoMissing && { photos: error.remainingPhotos }),
     });
     if (isFailed) this.options.onFailed();
     return isFailed;

@@ -5,40 +5,50 @@ import type { PendingAction, PendingPhoto } from '@/lib/pending-action';
 
 import type { ActionQueue } from './action-queue';
 
-/** Every return photo of a check-in has vanished from the phone, so the server would refuse it. */
 export class MissingPhotoError extends Error {
-  constructor(clientId: string) {
-    super(`No return photo file of action ${clientId} exists`);
+  constructor(
+    clientId: string,
+    /** The action's other photos, which Try again sends. */
+    readonly remainingPhotos: PendingPhoto[],
+    /** Written for the user. */
+    readonly reason: string,
+  ) {
+    super(`A photo file of action ${clientId} does not exist`);
   }
 }
 
-function hasReturnPhoto(photos: readonly PendingPhoto[]): boolean {
-  return photos.some((photo) => photo.purpose === 'return');
-}
+const NO_RETURN_PHOTO_REASON =
+  'The return photo is no longer on this phone. Check the tool in again with a new photo.';
+const MISSING_PHOTO_REASON =
+  'A photo is no longer on this phone. Try again to send this without it.';
 
 function getPhotoKeys(action: PendingAction, purpose: PendingPhoto['purpose']): string[] {
-  return action.photos.flatMap((photo) => (photo.purpose === purpose && photo.key) || []);
+  return action.photos.filter((photo) => photo.purpose === purpose).flatMap(({ key }) => key ?? []);
+}
+
+/** Uploading a missing file fails like a network error, and would be retried for ever. */
+async function requirePhotoFiles(queue: ActionQueue, action: PendingAction): Promise<void> {
+  const photos: PendingPhoto[] = [];
+  for (const photo of action.photos) {
+    if (photo.key !== null || (await queue.photos.hasFile(photo))) photos.push(photo);
+  }
+  const needsReturnPhoto = action.kind === 'check_in' && action.payload.condition !== null;
+  if (needsReturnPhoto && !photos.some((photo) => photo.purpose === 'return')) {
+    throw new MissingPhotoError(action.client_id, photos, NO_RETURN_PHOTO_REASON);
+  }
+  if (photos.length < action.photos.length) {
+    throw new MissingPhotoError(action.client_id, photos, MISSING_PHOTO_REASON);
+  }
 }
 
 /** Uploads the photos that have no key yet, and stores each key so that a retry skips it. */
-async function uploadPhotos(
-  api: Api,
-  queue: ActionQueue,
-  action: PendingAction,
-): Promise<PendingPhoto[]> {
+async function uploadPhotos(api: Api, queue: ActionQueue, action: PendingAction): Promise<void> {
   let photos = action.photos;
-  for (const photo of action.photos) {
-    // Uploading a missing file fails like a network error, and would be retried for ever.
-    if (photo.key !== null || !(await queue.photos.hasFile(photo))) continue;
+  for (const photo of action.photos.filter(({ key }) => key === null)) {
     const { key } = await api.uploadPhoto(queue.photos.getPhotoUri(photo), photo.client_id);
     photos = photos.map((other) => (other === photo ? { ...photo, key } : other));
     await queue.recordProgress(action.client_id, { photos });
   }
-  const uploadedPhotos = photos.filter((photo) => photo.key !== null);
-  if (hasReturnPhoto(photos) && !hasReturnPhoto(uploadedPhotos)) {
-    throw new MissingPhotoError(action.client_id);
-  }
-  return photos;
 }
 
 /** Builds the same request at each attempt: the server refuses a changed one with the same id. */
@@ -80,6 +90,10 @@ export async function sendAction(
   queue: ActionQueue,
   action: PendingAction,
 ): Promise<Tool> {
-  const photos = await uploadPhotos(api, queue, action);
-  return toolSchema.parse(await postAction(api, { ...action, photos }));
+  await requirePhotoFiles(queue, action);
+  await uploadPhotos(api, queue, action);
+  const uploadedAction = queue.findAction(action.client_id);
+  if (!uploadedAction)
+    throw new Error(`Action ${action.client_id} was discarded during its upload`);
+  return toolSchema.parse(await postAction(api, uploadedAction));
 }
