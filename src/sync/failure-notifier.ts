@@ -34,10 +34,13 @@ export class FailureNotifier {
     return () => this.listeners.delete(listener);
   }
 
-  private checkAction(action: PendingAction, previous: PendingAction): void {
-    const isNew = action.is_failed ? !previous.is_failed : !isActionStalled(previous);
-    if (!isNew || this.mutedIds.has(action.client_id)) return;
+  announceAction(action: PendingAction): void {
     if (this.listeners.size === 0) this.undeliveredActions.push(action);
     this.listeners.forEach((listener) => listener(action));
+  }
+
+  private checkAction(action: PendingAction, previous: PendingAction): void {
+    const isNew = action.is_failed ? !previous.is_failed : !isActionStalled(previous);
+    if (isNew && !this.mutedIds.has(action.client_id)) this.announceAction(action);
   }
 }

@@ -40,7 +40,7 @@ function formatTitle({ kind, tool }: PendingAction): string {
   }
 }
 
-function getReason(action: PendingAction, queue: readonly PendingAction[]): string | null {
+export function getReason(action: PendingAction, queue: readonly PendingAction[]): string | null {
   const parent = findParentCheckOut(action, queue);
   return parent?.is_failed ? `Its check-out failed: ${parent.last_error}` : action.last_error;
 }

@@ -1,10 +1,15 @@
 import type { Tool } from '@/api/generated';
-import { type ActionDetails, getTicketFields, type PendingAction } from '@/lib/pending-action';
+import {
+  type ActionDetails,
+  getTicketFields,
+  isActionFailed,
+  type PendingAction,
+} from '@/lib/pending-action';
 import type { ToolIndex } from '@/lib/tool-index';
 
 import { type ActionQueue, NOT_ATTEMPTED } from './action-queue';
 import type { FailureNotifier } from './failure-notifier';
-import { findLinkedActions } from './queue-items';
+import { findLinkedActions, getReason } from './queue-items';
 import type { Replayer } from './replayer';
 import type { SyncStore } from './sync-store';
 
@@ -104,7 +109,9 @@ export class Submitter {
     notifier.mutedIds.delete(clientId);
 
     const action = queue.findAction(clientId);
-    if (action?.is_failed) return this.settleRefusal(action);
+    if (action && isActionFailed(action, queue.getActions())) {
+      return this.settleRefusal(action, context.formSignal);
+    }
     const currentTool = tools.getTool(tool.id) ?? tool;
     if (action) return { status: 'pending', tool: currentTool, actionId: clientId };
     return { status: 'synced', tool: currentTool };
@@ -116,9 +123,10 @@ export class Submitter {
     { user, replacedActionId }: SubmitContext,
   ): Promise<string> {
     const { queue, createUuid } = this.options;
-    const replacedAction = queue
-      .getActions()
-      .find((other) => other.is_failed && other.client_id === replacedActionId);
+    const actions = queue.getActions();
+    const replacedAction = actions.find(
+      (other) => other.client_id === replacedActionId && isActionFailed(other, actions),
+    );
     const action: PendingAction = {
       ...details,
       ...NOT_ATTEMPTED,
@@ -153,16 +161,25 @@ export class Submitter {
     });
   }
 
-  private async settleRefusal(action: PendingAction): Promise<SubmitOutcome> {
-    const { queue } = this.options;
+  private async settleRefusal(
+    action: PendingAction,
+    formSignal?: AbortSignal,
+  ): Promise<SubmitOutcome> {
+    const { queue, notifier } = this.options;
     const hasEvidence = action.photos.length > 0 || getTicketFields(action) !== undefined;
     const isLinked = findLinkedActions(action, queue.getActions()).length > 1;
-    if (!hasEvidence && !isLinked) {
+    if (formSignal?.aborted) {
+      notifier.announceAction(action);
+    } else if (!hasEvidence && !isLinked) {
       await queue.removeAction(action).catch((error: unknown) => {
         console.warn(`Could not delete the refused action ${action.client_id}`, error);
       });
     }
     const keptActionId = queue.findAction(action.client_id)?.client_id ?? null;
-    return { status: 'refused', message: action.last_error ?? '', keptActionId };
+    return {
+      status: 'refused',
+      message: getReason(action, queue.getActions()) ?? '',
+      keptActionId,
+    };
   }
 }

@@ -159,6 +159,39 @@ describe('a refusal in place', () => {
     expect(phone.getQueue()).toMatchObject([{ status: 'failed' }, { status: 'failed' }]);
   });
 
+  it('is the outcome of a check-in whose queued check-out is refused', async () => {
+    const { phone, fakeApi, drill, checkOutAsMaya } = await startScenario();
+    checkOutAsMaya(drill);
+    fakeApi.switches.isSlow = true;
+    void phone.submit(buildCheckOut(drill));
+    await advanceTime(2000);
+
+    const outcome = phone.submit(buildCheckIn(drill));
+    await advanceTime(1500);
+
+    expect(await outcome).toMatchObject({
+      status: 'refused',
+      message: 'Its check-out failed: Already checked out by Maya Chen',
+    });
+  });
+
+  it('stays in the queue with a notice if the form closes before showing it', async () => {
+    const { phone, fakeApi, luis, drill, saw, checkOutAsMaya } = await startScenario();
+    checkOutAsMaya(drill);
+    fakeApi.overrideRoute('POST /media', () => new Promise(() => {}));
+    const form = new AbortController();
+    for (const input of [buildCheckOut(drill), buildCheckIn(saw)]) {
+      void phone.engine.submitter.submitAction(input, { user: luis, formSignal: form.signal });
+    }
+    await advanceTime(500);
+
+    form.abort();
+    await advanceTime();
+
+    expect(phone.getQueue()).toMatchObject([{ status: 'failed' }, { status: 'sending' }]);
+    expect(phone.notices).toMatchObject([{ kind: 'check_out' }]);
+  });
+
   it('is replaced when the same form is submitted again', async () => {
     const { phone, saw, checkInAsMaya } = await startScenario();
     checkInAsMaya(saw);
