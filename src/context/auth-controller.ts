@@ -11,6 +11,7 @@ import {
   saveSession,
   type StoredSession,
 } from '@/db/session-repository';
+import type { ForegroundMonitor } from '@/device/foreground-monitor';
 import type { Services } from '@/device/services';
 import { SyncEngine } from '@/sync/sync-engine';
 
@@ -42,6 +43,16 @@ function getStatus({ user }: Account): AuthStatus {
   return user.needs_display_name ? 'needs_name' : 'signed_in';
 }
 
+function waitForForeground(foreground: ForegroundMonitor): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = foreground.subscribe((isForeground) => {
+      if (!isForeground) return;
+      unsubscribe();
+      resolve();
+    });
+  });
+}
+
 export function hasOpenSession(status: AuthStatus): boolean {
   return status === 'signed_in' || status === 'needs_name';
 }
@@ -69,6 +80,11 @@ export class AuthController {
       if (storedSession) await this.openSession(storedSession);
       else this.store.setState({ status: 'signed_out' });
     } catch (error) {
+      // iOS can launch the app before the first unlock, when the keychain cannot be read.
+      if (!this.services.foreground.isForeground()) {
+        await waitForForeground(this.services.foreground);
+        return this.restoreSession();
+      }
       console.warn('Could not restore the stored session', error);
       this.store.setState({ status: 'signed_out', signOutReason: STORAGE_ERROR_MESSAGE });
     }

@@ -1,4 +1,5 @@
 import { AuthController } from '@/context/auth-controller';
+import { saveSession } from '@/db/session-repository';
 
 import { createFakeApi } from '../../dev/fake-api';
 import { createTestServices } from '../support/test-services';
@@ -35,4 +36,20 @@ it('asks for a new sign-in if storage cannot be read', async () => {
     status: 'signed_out',
     signOutReason: expect.stringContaining("Couldn't read"),
   });
+});
+
+it('opens the session in the foreground after a launch with the keychain locked', async () => {
+  const fakeApi = createFakeApi();
+  const services = createTestServices(fakeApi);
+  await saveSession(services, fakeApi.database.addSession(fakeApi.database.addUser()));
+  jest.spyOn(services.tokenStore, 'getToken').mockRejectedValueOnce(new Error('Keychain locked'));
+  jest.spyOn(services.foreground, 'isForeground').mockReturnValueOnce(false);
+  const controller = new AuthController(services);
+  const restoration = controller.restoreSession();
+  await jest.advanceTimersByTimeAsync(0);
+
+  services.foreground.emit(true);
+  await restoration;
+
+  expect(controller.store.getState().status).toBe('signed_in');
 });
