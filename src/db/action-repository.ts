@@ -15,12 +15,18 @@ export class ActionRepository {
     this.prefix = getQueuePrefix(userId);
   }
 
-  /** An unreadable entry is counted and left in storage. */
-  async loadActions(): Promise<{ actions: PendingAction[]; unreadableCount: number }> {
+  /** An unreadable entry stays in storage, since a later version of the app may read it. */
+  async loadActions(): Promise<{ actions: PendingAction[]; unreadableActionIds: string[] }> {
     const keys = await this.storage.getAllKeys();
     const entries = await this.storage.multiGet(keys.filter((key) => key.startsWith(this.prefix)));
-    const actions = entries.flatMap(([, text]) => parseJson(text, pendingActionSchema) ?? []);
-    return { actions, unreadableCount: entries.length - actions.length };
+    const actions: PendingAction[] = [];
+    const unreadableActionIds: string[] = [];
+    for (const [key, text] of entries) {
+      const action = parseJson(text, pendingActionSchema);
+      if (action) actions.push(action);
+      else unreadableActionIds.push(key.slice(this.prefix.length));
+    }
+    return { actions, unreadableActionIds };
   }
 
   /** Rejects an action that `loadActions` could not read back. */

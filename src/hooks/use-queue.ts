@@ -13,11 +13,11 @@ import { useSyncEngine, useSyncState } from './use-sync-engine';
 export interface QueueCounts {
   /** Every action on the phone, for the sign-out warning. */
   unsentCount: number;
-  /** Failed and stalled actions, for the badge. */
+  /** Failed, stalled and unreadable actions, for the badge. */
   attentionCount: number;
 }
 
-/** Every unsent action, oldest first. */
+/** Every readable unsent action, oldest first. */
 export function useQueue(): QueueItem[] {
   const { getPhotoUri } = useSyncEngine().queue.photos;
   const actions = useSyncState((state) => state.actions);
@@ -27,13 +27,25 @@ export function useQueue(): QueueItem[] {
   );
 }
 
-function selectQueueCounts({ actions }: SyncState): QueueCounts {
-  const attentionCount = actions.filter((action) => needsAttention(action, actions)).length;
-  return { unsentCount: actions.length, attentionCount };
+function selectQueueCounts({ actions, unreadableActionIds }: SyncState): QueueCounts {
+  const attentionActions = actions.filter((action) => needsAttention(action, actions));
+  return {
+    unsentCount: actions.length + unreadableActionIds.length,
+    attentionCount: attentionActions.length + unreadableActionIds.length,
+  };
 }
 
 export function useQueueCounts(): QueueCounts {
   return useSyncState(useShallow(selectQueueCounts));
+}
+
+export function useUnreadableActionCount(): number {
+  return useSyncState((state) => state.unreadableActionIds.length);
+}
+
+export function useDiscardUnreadableActions() {
+  const { queue } = useSyncEngine();
+  return useMutation({ mutationFn: () => queue.removeUnreadableActions() });
 }
 
 /** The mutation takes an action's `client_id`, and fails only if the phone's storage does. */

@@ -22,11 +22,12 @@ export class ActionQueue {
   ) {}
 
   async loadActions(): Promise<void> {
-    const { actions, unreadableCount } = await this.repository.loadActions();
+    const { actions, unreadableActionIds } = await this.repository.loadActions();
     this.lastSequence = Math.max(0, ...actions.map((action) => action.sequence));
     this.setActions(actions);
+    this.store.setState({ unreadableActionIds });
     // An unreadable action may own the files that look orphaned.
-    if (unreadableCount === 0) await this.photos.deleteOrphans(actions);
+    if (unreadableActionIds.length === 0) await this.photos.deleteOrphans(actions);
   }
 
   getActions(): readonly PendingAction[] {
@@ -73,6 +74,13 @@ export class ActionQueue {
       throw error;
     }
     await this.photos.deleteFiles(getFileNames(action));
+  }
+
+  /** Their photos are deleted as orphans at the next start. */
+  async removeUnreadableActions(): Promise<void> {
+    const { unreadableActionIds } = this.store.getState();
+    await Promise.all(unreadableActionIds.map((id) => this.repository.deleteAction(id)));
+    this.store.setState({ unreadableActionIds: [] });
   }
 
   private getOtherActions({ client_id }: PendingAction): PendingAction[] {

@@ -16,6 +16,8 @@ export interface SyncState {
   actions: readonly PendingAction[];
   /** Those of `actions` that have not failed. */
   waitingActions: readonly PendingAction[];
+  /** Stored entries that do not match `pendingActionSchema`, and so are not in `actions`. */
+  unreadableActionIds: readonly string[];
   sendingActionId: string | null;
   /** Whether the server itself answered the latest request. */
   isOnline: boolean;
@@ -32,6 +34,7 @@ export function createSyncStore(): SyncStore {
     toolEntries: [],
     actions: [],
     waitingActions: [],
+    unreadableActionIds: [],
     sendingActionId: null,
     isOnline: true,
     lastSyncedAt: null,

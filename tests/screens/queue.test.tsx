@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { CurrentUser, Tool } from '@/api/generated';
+import { getQueuePrefix } from '@/db/storage-keys';
 
 import { Refusal } from '../../dev/fake-api/refusal';
 import { storeQueuedAction } from '../support/queued-actions';
@@ -42,6 +43,32 @@ it('says so when nothing is waiting', async () => {
   await app.renderApp(user, '/queue');
 
   expect(screen.getByText('Nothing waiting to send')).toBeOnTheScreen();
+});
+
+describe('an unreadable action', () => {
+  beforeEach(() => app.services.storage.setItem(`${getQueuePrefix(user.id)}damaged`, '{"kind":'));
+
+  it('is counted on the More tab', async () => {
+    await app.renderApp(user, '/more');
+
+    expect(screen.getByRole('tab', { name: 'More, 1 to look at' })).toBeOnTheScreen();
+  });
+
+  it('is shown in the queue', async () => {
+    await app.renderApp(user, '/queue');
+
+    expect(screen.getByText("1 saved action can't be read")).toBeOnTheScreen();
+  });
+
+  it('is deleted by Discard', async () => {
+    await app.renderApp(user, '/queue');
+
+    await pressButton("Discard: 1 saved action can't be read");
+    await pressButton('Discard it');
+
+    expect(await screen.findByText('Nothing waiting to send')).toBeOnTheScreen();
+    expect(await app.services.storage.getItem(`${getQueuePrefix(user.id)}damaged`)).toBeNull();
+  });
 });
 
 describe('a waiting action', () => {

@@ -2,6 +2,7 @@ import { goBack } from '@/components/nav/go-back';
 import { Header } from '@/components/nav/header';
 import { FailedActionCard } from '@/components/queue/failed-action-card';
 import { TryNowFooter } from '@/components/queue/try-now-footer';
+import { UnreadableActionsCard } from '@/components/queue/unreadable-actions-card';
 import { WaitingActionRow } from '@/components/queue/waiting-action-row';
 import { Banner } from '@/components/ui/banner';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -9,13 +10,14 @@ import { RowGroup } from '@/components/ui/row-group';
 import { Screen, ScreenBody } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { useNow } from '@/hooks/use-now';
-import { useQueue } from '@/hooks/use-queue';
+import { useQueue, useUnreadableActionCount } from '@/hooks/use-queue';
 import { useSyncNow, useSyncStatus } from '@/hooks/use-sync-status';
 import { formatDayAndTime } from '@/lib/dates';
 
 export default function QueueScreen() {
   const now = useNow();
   const items = useQueue();
+  const unreadableCount = useUnreadableActionCount();
   const { isOnline, lastSyncedAt } = useSyncStatus();
   const { mutateAsync: syncNow } = useSyncNow();
   const attentionItems = items.filter((item) => item.needsAttention);
@@ -35,8 +37,9 @@ export default function QueueScreen() {
             message="Your work is saved on this phone and will be sent when you're back online."
           />
         )}
-        {attentionItems.length > 0 && (
+        {attentionItems.length + unreadableCount > 0 && (
           <Section title="Needs your attention">
+            {unreadableCount > 0 && <UnreadableActionsCard actionCount={unreadableCount} />}
             {attentionItems.map((item) => (
               <FailedActionCard key={item.action.client_id} item={item} />
             ))}
@@ -51,7 +54,7 @@ export default function QueueScreen() {
             </RowGroup>
           </Section>
         )}
-        {items.length === 0 && (
+        {items.length + unreadableCount === 0 && (
           <EmptyState
             icon="cloud-done-outline"
             tone="green"

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
+import { confirmDiscard, showStorageError } from '@/components/queue/queue-prompts';
 import { describeDiscard } from '@/components/queue/queue-text';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
-import { showDialog } from '@/components/ui/dialog';
 import { showToast } from '@/components/ui/toast';
 import { SPACING } from '@/constants/theme';
 import { useDiscardAction, useRetryAction, useSendAsProblemReport } from '@/hooks/use-queue';
@@ -11,30 +11,11 @@ import type { QueueItem } from '@/sync/queue-items';
 
 // Each command unmounts the card, so its result is a toast.
 
-function showStorageError(): void {
-  showToast({
-    kind: 'error',
-    title: "Couldn't save that on your phone",
-    message: 'Free up some space and try again.',
-  });
-}
-
 function showReportSaved(): void {
   showToast({
     kind: 'success',
     title: 'Saved as a problem report',
     message: 'You can follow it under Tickets.',
-  });
-}
-
-function confirmDiscard(item: QueueItem): Promise<boolean> {
-  return showDialog({
-    icon: 'trash',
-    title: 'Discard this for good?',
-    message: describeDiscard(item),
-    confirmLabel: 'Discard it',
-    cancelLabel: 'Keep it',
-    isDestructive: true,
   });
 }
 
@@ -45,7 +26,8 @@ export function FailedActionButtons({ item }: { item: QueueItem }) {
   const clientId = item.action.client_id;
 
   async function requestDiscard() {
-    if (await confirmDiscard(item)) await discardAction(clientId).catch(showStorageError);
+    const isConfirmed = await confirmDiscard(describeDiscard(item));
+    if (isConfirmed) await discardAction(clientId).catch(showStorageError);
   }
 
   return (
