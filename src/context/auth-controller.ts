@@ -104,7 +104,7 @@ export class AuthController {
   async createOrganisation(request: CreateOrganisationRequest): Promise<void> {
     const token = this.pendingToken;
     const api = createApi(this.services, { token });
-    // An earlier attempt may have landed with its reply lost.
+    // An earlier attempt may have been committed with its reply lost.
     const { user, organisation } = await api.getAccount();
     const account =
       user && organisation ? { user, organisation } : await api.createOrganisation(request);

@@ -41,7 +41,7 @@ export class ToolRepository {
   /** Returns null if nothing is stored or any part is damaged; the caller then pulls in full. */
   async loadSnapshot(): Promise<ToolSnapshot | null> {
     const snapshot = await this.readSnapshot().catch(() => null);
-    // An old manifest must not vouch for the chunks that the full pull is about to write.
+    // An old cursor must not be paired with the chunks that the full pull is about to write.
     if (!snapshot) await this.storage.removeItem(this.manifestKey);
     return snapshot;
   }

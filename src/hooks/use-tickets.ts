@@ -88,7 +88,7 @@ export function useUpdateTicket(ticket: Ticket) {
       queryClient.setQueryData(queryKey, updatedTicket);
       return updatedTicket;
     },
-    // A change that landed with its reply lost must not lend its `client_id` to the next one.
+    // The next change must not reuse the `client_id` of a committed one whose reply was lost.
     () => `${ticket.id}/${ticket.updated_at}`,
   );
 }

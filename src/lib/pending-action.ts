@@ -83,7 +83,7 @@ export function getTicketFields(action: ActionDetails): TicketFields | undefined
   return action.kind === 'check_in' ? action.payload.ticket : undefined;
 }
 
-/** Returns the queued check-out whose loan `action` is about. It shares that check-out's fate. */
+/** Returns the queued check-out whose loan `action` is about. If that fails, so does `action`. */
 export function findParentCheckOut(
   action: PendingAction,
   queue: readonly PendingAction[],

@@ -20,7 +20,9 @@ class UniqueKeyIndex {
     const key = this.getKey(tool);
     if (key === null) return;
     const others = this.toolsByKey.get(key);
-    const tools = others ? [...others, tool].sort((a, b) => b.revision - a.revision) : [tool];
+    const tools = others
+      ? [...others, tool].sort((left, right) => right.revision - left.revision)
+      : [tool];
     this.toolsByKey.set(key, tools);
   }
 

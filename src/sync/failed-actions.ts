@@ -5,7 +5,7 @@ import { type ActionQueue, NOT_ATTEMPTED } from './action-queue';
 import { findLinkedActions } from './queue-items';
 
 // Each function here keeps the action's `client_id`. The server stores nothing for a refusal, so
-// the id is free; and if a delayed attempt did land, the id prevents a duplicate.
+// the id is free; and if a delayed attempt was committed, the id prevents a duplicate.
 
 /** Returns a failed action, and those linked to it, to their positions in the queue. */
 export async function retryAction(queue: ActionQueue, clientId: string): Promise<void> {

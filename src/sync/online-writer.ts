@@ -21,7 +21,7 @@ function findTools(result: unknown): Tool[] {
 
 /** Sends the writes of one form that needs a connection, and owns their `client_id`s. */
 export class OnlineWriter {
-  /** By target: the ids of a write, and of its photos, that is not known to have landed. */
+  /** By target: the ids of a write, and of its photos, that is not known to be committed. */
   private readonly attempts = new Map<
     string,
     { clientId: string; photoIds: Map<string, string> }
@@ -32,7 +32,7 @@ export class OnlineWriter {
     private readonly createUuid: () => string,
   ) {}
 
-  /** Repeats the target's `client_id` until a write lands, so a lost reply doubles nothing. */
+  /** Repeats the target's `client_id` until a write commits, so a lost reply doubles nothing. */
   async sendWrite<Result>(
     targetId: string,
     sendRequest: (context: WriteContext) => Promise<Result>,
@@ -42,7 +42,7 @@ export class OnlineWriter {
       await this.finishWrite(targetId, findTools(result));
       return result;
     } catch (error) {
-      // The form changed after a save whose reply was lost, and that save did land.
+      // The form changed after a save whose reply was lost, and that save was committed.
       if (hasErrorCode(error, 'client_id_reused')) {
         await this.finishWrite(targetId, []);
         await this.engine.pullTools();

@@ -88,8 +88,16 @@ describe('the session', () => {
 });
 
 describe('sign-out', () => {
-  it('revokes the token, and still serves mounted screens their session', async () => {
-    const { database, result, signOut } = await renderAuth();
+  it('revokes the token', async () => {
+    const { database, signOut } = await renderAuth();
+
+    await signOut();
+
+    expect(database.emailsByToken.size).toBe(0);
+  });
+
+  it('keeps the session readable for screens that are still mounted', async () => {
+    const { result, signOut } = await renderAuth();
 
     await signOut();
 
@@ -98,7 +106,6 @@ describe('sign-out', () => {
       signOutReason: null,
       isAdmin: true,
     });
-    expect(database.emailsByToken.size).toBe(0);
   });
 
   it('leaves only the unsent actions and their photos on the phone', async () => {

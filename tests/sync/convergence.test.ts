@@ -114,7 +114,7 @@ class RecordingPhone extends TestPhone {
 
   private async submitAndRecord(input: ActionInput) {
     const actionCount = this.storedActions.size;
-    const submission = this.submit(input);
+    const submission = this.submitAction(input);
     await advanceTime();
     const action = [...this.storedActions.values()][actionCount];
     void submission.then((outcome) => {

@@ -8,7 +8,7 @@ async function crashDuringCheckIn(stepPattern: RegExp) {
   const scenario = await startScenario();
   const { phone, saw } = scenario;
   phone.shouldCrash = (step) => stepPattern.test(step);
-  void phone.submit(buildFaultyCheckIn(saw));
+  void phone.submitAction(buildFaultyCheckIn(saw));
   await advanceTime();
   expect(phone.process.isAlive).toBe(false);
   return scenario;
@@ -58,7 +58,7 @@ it('keeps the newer tool when a replayed response is old', async () => {
     runRoute();
     return 'timeout';
   });
-  await phone.submit(buildCheckIn(saw));
+  await phone.submitAction(buildCheckIn(saw));
   checkOutAsMaya(saw);
   await phone.engine.syncNow();
 
@@ -72,7 +72,7 @@ it('keeps the newer tool when a replayed response is old', async () => {
 it('leaves an unreadable action and its photo in storage', async () => {
   const { phone, saw, setOnline } = await startScenario();
   await setOnline(false);
-  await phone.submit(buildCheckIn(saw));
+  await phone.submitAction(buildCheckIn(saw));
   const key = [...phone.storage.values.keys()].find((name) => name.includes('/queue/'))!;
   phone.storage.values.set(key, '{"kind":"from_a_newer_version"}');
 

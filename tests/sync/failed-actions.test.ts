@@ -17,8 +17,8 @@ async function loseConflict() {
   const scenario = await startScenario();
   const { phone, drill, setOnline, checkOutAsMaya } = scenario;
   await setOnline(false);
-  await phone.submit(buildCheckOut(drill));
-  await phone.submit(buildFaultyCheckIn(drill));
+  await phone.submitAction(buildCheckOut(drill));
+  await phone.submitAction(buildFaultyCheckIn(drill));
   checkOutAsMaya(drill);
   await setOnline(true);
   return scenario;
@@ -64,7 +64,7 @@ describe('a refused check-out', () => {
   it('lets other actions go on', async () => {
     const { phone, saw } = await loseConflict();
 
-    const outcome = await phone.submit(buildCheckIn(saw));
+    const outcome = await phone.submitAction(buildCheckIn(saw));
 
     expect(outcome.status).toBe('synced');
   });
@@ -75,7 +75,7 @@ describe('a stale action', () => {
     const { phone, database, drill, setOnline, checkOutAsMaya, checkInAsMaya } =
       await startScenario();
     await setOnline(false);
-    await phone.submit(buildCheckOut(drill));
+    await phone.submitAction(buildCheckOut(drill));
     await advanceTime(5000);
     checkOutAsMaya(drill);
     checkInAsMaya(drill);
@@ -89,7 +89,7 @@ describe('a stale action', () => {
   it("does not let a late check-in end the same user's later loan", async () => {
     const { phone, fakeApi, database, luis, saw, setOnline, checkInAsMaya } = await startScenario();
     await setOnline(false);
-    await phone.submit(buildCheckIn(saw));
+    await phone.submitAction(buildCheckIn(saw));
     checkInAsMaya(saw);
     fakeApi.applyAction({ ...buildCheckOut(saw), user: luis });
 
@@ -102,7 +102,7 @@ describe('a stale action', () => {
   it('does not let a check-in of an unheld tool end a later loan', async () => {
     const { phone, fakeApi, database, luis, drill, setOnline } = await startScenario();
     await setOnline(false);
-    await phone.submit(buildCheckIn(drill));
+    await phone.submitAction(buildCheckIn(drill));
     fakeApi.applyAction({ ...buildCheckOut(drill), user: luis });
 
     await setOnline(true);
@@ -138,7 +138,7 @@ describe('Try again', () => {
       database.photoKeys.clear();
       return runRoute();
     });
-    await phone.submit(buildCheckIn(saw));
+    await phone.submitAction(buildCheckIn(saw));
     restoreRoute();
 
     await retryAction(phone.engine.queue, phone.getActionId());
@@ -200,7 +200,10 @@ describe('Send as problem report', () => {
   it('keeps the chosen severity for a tool that was usable', async () => {
     const { phone, database, saw, checkInAsMaya } = await startScenario();
     checkInAsMaya(saw);
-    await phone.submit({ ...buildCheckIn(saw), payload: { condition: 'issue', ticket: TICKET } });
+    await phone.submitAction({
+      ...buildCheckIn(saw),
+      payload: { condition: 'issue', ticket: TICKET },
+    });
 
     await convertToProblemReport(phone.engine.queue, phone.getActionId());
     await phone.engine.syncNow();

@@ -116,7 +116,7 @@ it('catches up on returning to the foreground', async () => {
 it('replays without waiting for the backoff when the socket shows that the server is back', async () => {
   const { phone, fakeApi, drill } = await startScenario();
   fakeApi.switches.isOffline = true;
-  await phone.submit(buildCheckOut(drill));
+  await phone.submitAction(buildCheckOut(drill));
 
   fakeApi.switches.isOffline = false;
   fakeApi.announceChange();
@@ -128,7 +128,7 @@ it('replays without waiting for the backoff when the socket shows that the serve
 it('leaves no timer running after it stops', async () => {
   const { phone, drill, setOnline } = await startScenario();
   await setOnline(false);
-  await phone.submit(buildCheckOut(drill));
+  await phone.submitAction(buildCheckOut(drill));
   phone.engine.requestPull();
 
   await phone.engine.stop();

@@ -24,11 +24,15 @@ beforeEach(() => jest.useFakeTimers());
 it('sends every kind of action in order when the network returns', async () => {
   const { phone, drill, saw, setOnline, listNewEvents } = await startScenario();
   await setOnline(false);
-  await phone.submit(buildCheckOut(drill));
-  await phone.submit({ kind: 'report_missing', toolId: saw.id, payload: { note: 'Left on site' } });
-  await phone.submit({ kind: 'mark_found', toolId: saw.id, payload: {} });
-  await phone.submit(buildProblemReport(saw));
-  await phone.submit(buildCheckIn(drill));
+  await phone.submitAction(buildCheckOut(drill));
+  await phone.submitAction({
+    kind: 'report_missing',
+    toolId: saw.id,
+    payload: { note: 'Left on site' },
+  });
+  await phone.submitAction({ kind: 'mark_found', toolId: saw.id, payload: {} });
+  await phone.submitAction(buildProblemReport(saw));
+  await phone.submitAction(buildCheckIn(drill));
 
   await setOnline(true);
 
@@ -45,10 +49,10 @@ it('sends every kind of action in order when the network returns', async () => {
 it('keeps the order when the clock is set back and the app restarts', async () => {
   const { phone, drill, setOnline, listNewEvents } = await startScenario();
   await setOnline(false);
-  await phone.submit(buildCheckOut(drill));
+  await phone.submitAction(buildCheckOut(drill));
   jest.setSystemTime(Date.now() - DAY_MS);
   await phone.startApp();
-  await phone.submit(buildCheckIn(drill));
+  await phone.submitAction(buildCheckIn(drill));
 
   await setOnline(true);
 
@@ -69,7 +73,7 @@ it.each<[string, FakeOutcome]>([
 ])('keeps an action after %s and retries it on a timer', async (_, reply) => {
   const { phone, fakeApi, drill, listNewEvents } = await startScenario();
   const restoreRoute = fakeApi.overrideRoute(CHECK_OUT_ROUTE, reply);
-  const outcome = await phone.submit(buildCheckOut(drill));
+  const outcome = await phone.submitAction(buildCheckOut(drill));
 
   restoreRoute();
   await advanceTime(2000);
@@ -94,7 +98,7 @@ it('records the attempts and the reason', async () => {
   const { phone, fakeApi, drill } = await startScenario();
   fakeApi.overrideRoute(CHECK_OUT_ROUTE, UNAVAILABLE);
 
-  await phone.submit(buildCheckOut(drill));
+  await phone.submitAction(buildCheckOut(drill));
   await phone.engine.syncNow();
 
   expect(phone.getQueue()).toMatchObject([
@@ -110,9 +114,9 @@ it('records the attempts and the reason', async () => {
 it('holds later actions back while the first one is being retried', async () => {
   const { phone, fakeApi, drill, saw, listNewEvents } = await startScenario();
   fakeApi.overrideRoute(CHECK_OUT_ROUTE, UNAVAILABLE);
-  await phone.submit(buildCheckOut(drill));
+  await phone.submitAction(buildCheckOut(drill));
 
-  await phone.submit(buildCheckIn(saw));
+  await phone.submitAction(buildCheckIn(saw));
 
   expect(listNewEvents()).toEqual([]);
 });
@@ -120,7 +124,7 @@ it('holds later actions back while the first one is being retried', async () => 
 it('tells the user once when an action keeps getting bad replies', async () => {
   const { phone, fakeApi, drill } = await startScenario();
   fakeApi.overrideRoute(CHECK_OUT_ROUTE, UNAVAILABLE);
-  await phone.submit(buildCheckOut(drill));
+  await phone.submitAction(buildCheckOut(drill));
 
   await advanceTime(10 * MINUTE_MS);
 
@@ -131,7 +135,7 @@ it('tells the user once when an action keeps getting bad replies', async () => {
 it('never asks for attention while the phone is merely offline', async () => {
   const { phone, drill, setOnline } = await startScenario();
   await setOnline(false);
-  await phone.submit(buildCheckOut(drill));
+  await phone.submitAction(buildCheckOut(drill));
 
   await advanceTime(30 * MINUTE_MS);
 
@@ -143,7 +147,7 @@ it('reports a 401 as the end of the session, and leaves the action untouched', a
   const { phone, database, drill } = await startScenario();
   database.emailsByToken.clear();
 
-  await phone.submit(buildCheckOut(drill));
+  await phone.submitAction(buildCheckOut(drill));
 
   expect(phone.onSessionEnd).toHaveBeenCalled();
   expect(phone.getQueue()).toMatchObject([{ status: 'waiting', action: { attempts: 0 } }]);
@@ -158,7 +162,7 @@ it('records the true time of an action from a phone whose clock is 24 hours fast
     return runRoute();
   });
   await setOnline(false);
-  await phone.submit(buildCheckOut(drill));
+  await phone.submitAction(buildCheckOut(drill));
   await advanceTime(10 * MINUTE_MS);
 
   await setOnline(true);
@@ -171,7 +175,7 @@ describe('photos', () => {
     const { phone, fakeApi, saw } = await startScenario();
     fakeApi.overrideRoute('POST /media', 'timeout');
 
-    await phone.submit(buildCheckIn(saw));
+    await phone.submitAction(buildCheckIn(saw));
 
     expect(phone.getQueue()).toMatchObject([
       { status: 'waiting', photoUris: [expect.any(String)] },
@@ -182,7 +186,7 @@ describe('photos', () => {
   it('are not uploaded again when the check-in is retried after a restart', async () => {
     const { phone, fakeApi, saw } = await startScenario();
     const restoreRoute = fakeApi.overrideRoute(CHECK_IN_ROUTE, UNAVAILABLE);
-    await phone.submit(buildCheckIn(saw));
+    await phone.submitAction(buildCheckIn(saw));
 
     restoreRoute();
     await phone.startApp();
@@ -194,7 +198,10 @@ describe('photos', () => {
   it("are uploaded again after a captive portal's JSON 200", async () => {
     const { phone, fakeApi, database, saw } = await startScenario();
     const restoreRoute = fakeApi.overrideRoute('POST /media', { status: 200, body: {} });
-    await phone.submit({ ...buildProblemReport(saw), ticketPhotoUris: ['file:///cache/a.jpg'] });
+    await phone.submitAction({
+      ...buildProblemReport(saw),
+      ticketPhotoUris: ['file:///cache/a.jpg'],
+    });
 
     restoreRoute();
     await phone.engine.syncNow();
@@ -206,7 +213,7 @@ describe('photos', () => {
 it('does not send an action that is discarded during its upload', async () => {
   const { phone, fakeApi, saw, listNewEvents } = await startScenario();
   fakeApi.switches.isSlow = true;
-  void phone.submit(buildCheckIn(saw));
+  void phone.submitAction(buildCheckIn(saw));
   await advanceTime(2000);
 
   await discardAction(phone.engine.queue, phone.getActionId());
@@ -221,8 +228,8 @@ describe('a missing photo file', () => {
     const scenario = await startScenario();
     const { phone, luis, drill, saw, setOnline } = scenario;
     await setOnline(false);
-    await phone.submit(buildFaultyCheckIn(saw));
-    await phone.submit(buildCheckOut(drill));
+    await phone.submitAction(buildFaultyCheckIn(saw));
+    await phone.submitAction(buildCheckOut(drill));
     const photo = phone.getQueue()[0]!.action.photos.find((other) => other.purpose === purpose)!;
     await phone.photoStore.deletePhoto(luis.id, photo.file_name);
     await setOnline(true);

@@ -16,7 +16,7 @@ describe('online', () => {
   it("returns the server's tool once the action is acknowledged", async () => {
     const { phone, database, drill } = await startScenario();
 
-    const outcome = await phone.submit(buildCheckOut(drill));
+    const outcome = await phone.submitAction(buildCheckOut(drill));
 
     expect(outcome).toEqual({ status: 'synced', tool: database.getTool(drill.id) });
     expect(phone.getQueue()).toEqual([]);
@@ -25,7 +25,7 @@ describe('online', () => {
   it('sends a faulty check-in as one request, with each photo on its own record', async () => {
     const { phone, saw, listNewEvents } = await startScenario();
 
-    await phone.submit(buildFaultyCheckIn(saw));
+    await phone.submitAction(buildFaultyCheckIn(saw));
 
     expect(listNewEvents()).toMatchObject([
       { type: 'check_in', photo_keys: [expect.any(String)] },
@@ -37,7 +37,7 @@ describe('online', () => {
   it('caches the tool that a High report sent to repair', async () => {
     const { phone, database, drill } = await startScenario();
 
-    const outcome = await phone.submit({
+    const outcome = await phone.submitAction({
       ...buildProblemReport(drill),
       payload: { ...TICKET, severity: 'high' },
     });
@@ -51,7 +51,7 @@ describe('online', () => {
     const adminPhone = new TestPhone(fakeApi, maya);
     await adminPhone.startApp();
 
-    await adminPhone.submit({
+    await adminPhone.submitAction({
       ...buildCheckOut(drill),
       payload: { condition: 'good', holder: luis },
     });
@@ -63,7 +63,7 @@ describe('online', () => {
     const { phone, fakeApi, drill } = await startScenario();
     fakeApi.switches.isSlow = true;
 
-    const outcome = phone.submit(buildCheckOut(drill));
+    const outcome = phone.submitAction(buildCheckOut(drill));
     await advanceTime(1500);
 
     expect(await outcome).toMatchObject({ status: 'pending' });
@@ -77,7 +77,7 @@ describe('online', () => {
     checkOutAsMaya(ladder);
 
     const inputs = [drill, ladder, level].map(buildCheckOut);
-    const outcomes = await Promise.all(inputs.map((input) => phone.submit(input)));
+    const outcomes = await Promise.all(inputs.map((input) => phone.submitAction(input)));
 
     expect(outcomes.map((outcome) => outcome.status)).toEqual(['synced', 'refused', 'synced']);
   });
@@ -88,7 +88,7 @@ describe('offline', () => {
     const { phone, drill, luis, setOnline } = await startScenario();
     await setOnline(false);
 
-    const outcome = await phone.submit(buildCheckOut(drill));
+    const outcome = await phone.submitAction(buildCheckOut(drill));
 
     expect(outcome).toMatchObject({ status: 'pending', tool: { holder_id: luis.id } });
   });
@@ -96,7 +96,7 @@ describe('offline', () => {
   it('shows the tools and the pending check-out after a restart', async () => {
     const { phone, drill, luis, setOnline } = await startScenario();
     await setOnline(false);
-    await phone.submit(buildCheckOut(drill));
+    await phone.submitAction(buildCheckOut(drill));
 
     await phone.startApp();
 
@@ -107,12 +107,12 @@ describe('offline', () => {
   });
 });
 
-describe('a refusal in place', () => {
+describe('a refusal while the form waits', () => {
   it('leaves nothing in the queue and sends no notice', async () => {
     const { phone, drill, checkOutAsMaya } = await startScenario();
     checkOutAsMaya(drill);
 
-    const outcome = await phone.submit(buildCheckOut(drill));
+    const outcome = await phone.submitAction(buildCheckOut(drill));
 
     expect(outcome).toMatchObject({
       status: 'refused',
@@ -126,7 +126,7 @@ describe('a refusal in place', () => {
     const { phone, drill, maya, checkOutAsMaya } = await startScenario();
     checkOutAsMaya(drill);
 
-    await phone.submit(buildCheckOut(drill));
+    await phone.submitAction(buildCheckOut(drill));
     await advanceTime();
 
     expect(phone.getTool(drill.id)?.holder_id).toBe(maya.id);
@@ -136,7 +136,7 @@ describe('a refusal in place', () => {
     const { phone, saw, checkInAsMaya } = await startScenario();
     checkInAsMaya(saw);
 
-    const outcome = await phone.submit(buildCheckIn(saw));
+    const outcome = await phone.submitAction(buildCheckIn(saw));
 
     expect(outcome).toMatchObject({ status: 'refused', keptActionId: phone.getActionId() });
     expect(phone.photoStore.paths.size).toBe(1);
@@ -151,9 +151,9 @@ describe('a refusal in place', () => {
       (_, runRoute) => new Promise((resolve) => setTimeout(() => resolve(runRoute()), 1000)),
     );
 
-    void phone.submit(buildCheckOut(drill));
+    void phone.submitAction(buildCheckOut(drill));
     await advanceTime(500);
-    void phone.submit(buildCheckIn(drill));
+    void phone.submitAction(buildCheckIn(drill));
     await advanceTime(500);
 
     expect(phone.getQueue()).toMatchObject([{ status: 'failed' }, { status: 'failed' }]);
@@ -163,10 +163,10 @@ describe('a refusal in place', () => {
     const { phone, fakeApi, drill, checkOutAsMaya } = await startScenario();
     checkOutAsMaya(drill);
     fakeApi.switches.isSlow = true;
-    void phone.submit(buildCheckOut(drill));
+    void phone.submitAction(buildCheckOut(drill));
     await advanceTime(2000);
 
-    const outcome = phone.submit(buildCheckIn(drill));
+    const outcome = phone.submitAction(buildCheckIn(drill));
     await advanceTime(1500);
 
     expect(await outcome).toMatchObject({
@@ -195,9 +195,9 @@ describe('a refusal in place', () => {
   it('is replaced when the same form is submitted again', async () => {
     const { phone, saw, checkInAsMaya } = await startScenario();
     checkInAsMaya(saw);
-    await phone.submit(buildCheckIn(saw));
+    await phone.submitAction(buildCheckIn(saw));
 
-    await phone.submit(buildFaultyCheckIn(saw), phone.getActionId());
+    await phone.submitAction(buildFaultyCheckIn(saw), phone.getActionId());
 
     expect(phone.getQueue()).toMatchObject([{ status: 'failed', canSendAsReport: true }]);
   });
@@ -207,7 +207,7 @@ describe('repeated taps', () => {
   it('give one request when they are simultaneous', async () => {
     const { phone, fakeApi, drill } = await startScenario();
 
-    const taps = Array.from({ length: 5 }, () => phone.submit(buildCheckOut(drill)));
+    const taps = Array.from({ length: 5 }, () => phone.submitAction(buildCheckOut(drill)));
     const outcomes = await Promise.all(taps);
 
     expect(outcomes.map((outcome) => outcome.status)).toEqual(Array(5).fill('synced'));
@@ -219,7 +219,7 @@ describe('repeated taps', () => {
     await setOnline(false);
 
     for (let tapCount = 0; tapCount < 5; tapCount += 1) {
-      await phone.submit(buildProblemReport(drill));
+      await phone.submitAction(buildProblemReport(drill));
       await advanceTime(200);
     }
 
@@ -229,9 +229,9 @@ describe('repeated taps', () => {
   it('are told apart from a second loan of the same tool', async () => {
     const { phone, drill, listNewEvents } = await startScenario();
 
-    await phone.submit(buildCheckOut(drill));
-    await phone.submit(buildCheckIn(drill));
-    await phone.submit(buildCheckOut(drill));
+    await phone.submitAction(buildCheckOut(drill));
+    await phone.submitAction(buildCheckIn(drill));
+    await phone.submitAction(buildCheckOut(drill));
 
     expect(listNewEvents().map((event) => event.type)).toEqual([
       'check_out',
@@ -248,7 +248,7 @@ describe('a storage failure', () => {
     const { phone, drill, listNewEvents } = await startScenario();
     jest.spyOn(phone.storage, 'setItem').mockRejectedValue(new Error('disk is full'));
 
-    const outcome = await phone.submit(buildCheckOut(drill));
+    const outcome = await phone.submitAction(buildCheckOut(drill));
     await phone.engine.syncNow();
 
     expect(outcome.status).toBe('not_stored');
@@ -260,7 +260,7 @@ describe('a storage failure', () => {
     const { phone, saw } = await startScenario();
     jest.spyOn(phone.photoStore, 'savePhoto').mockRejectedValue(new Error('disk is full'));
 
-    const outcome = await phone.submit(buildCheckIn(saw));
+    const outcome = await phone.submitAction(buildCheckIn(saw));
 
     expect(outcome.status).toBe('not_stored');
     expect(phone.getQueue()).toEqual([]);
@@ -269,9 +269,9 @@ describe('a storage failure', () => {
   it('does not block an immediate second try', async () => {
     const { phone, drill } = await startScenario();
     jest.spyOn(phone.storage, 'setItem').mockRejectedValueOnce(new Error('disk is full'));
-    await phone.submit(buildCheckOut(drill));
+    await phone.submitAction(buildCheckOut(drill));
 
-    const outcome = await phone.submit(buildCheckOut(drill));
+    const outcome = await phone.submitAction(buildCheckOut(drill));
 
     expect(outcome.status).toBe('synced');
   });
@@ -279,7 +279,7 @@ describe('a storage failure', () => {
   it('does not stop stored actions from being sent', async () => {
     const { phone, saw, setOnline, listNewEvents } = await startScenario();
     await setOnline(false);
-    await phone.submit(buildCheckIn(saw));
+    await phone.submitAction(buildCheckIn(saw));
     jest.spyOn(phone.storage, 'setItem').mockRejectedValue(new Error('disk is full'));
 
     await setOnline(true);

@@ -58,7 +58,7 @@ export class TestPhone {
     void this.engine.stop();
   }
 
-  submit(input: ActionInput, replacedActionId?: string) {
+  submitAction(input: ActionInput, replacedActionId?: string) {
     return this.engine.submitter.submitAction(input, { user: this.user, replacedActionId });
   }
 

@@ -48,7 +48,7 @@ it.each([
 ])('refetches every tool and keeps the queue when %s', async (_, keySuffix, text) => {
   const { phone, fakeApi, saw } = await startScenario();
   fakeApi.overrideRoute('POST /media', 'timeout');
-  await phone.submit(buildCheckIn(saw));
+  await phone.submitAction(buildCheckIn(saw));
   phone.storage.values.set(findKey(phone, keySuffix), text);
 
   await phone.startApp();
