@@ -70,7 +70,17 @@ module.exports = defineConfig([
   },
   {
     files: ['src/**'],
-    rules: { '@typescript-eslint/no-non-null-assertion': 'error' },
+    rules: {
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'router',
+          property: 'push',
+          message: 'Use router.navigate, which opens one route for a double tap.',
+        },
+      ],
+    },
   },
   {
     // Playwright reads a fixture's dependencies from its destructured parameter, even when empty.

@@ -98,7 +98,7 @@ export function FirstSteps({ counts }: { counts: ToolCounts }) {
 function PendingStep({ step, number, isNext }: { step: Step; number: number; isNext: boolean }) {
   const { title, description, link, alternativeLink } = step;
   const tone = isNext ? 'blue' : 'grey';
-  const openLink = () => router.push(link.href);
+  const openLink = () => router.navigate(link.href);
   return (
     <>
       <Row
@@ -121,7 +121,7 @@ function PendingStep({ step, number, isNext }: { step: Step; number: number; isN
                 label={alternativeLink.label}
                 variant="tinted"
                 size="regular"
-                onPress={() => router.push(alternativeLink.href)}
+                onPress={() => router.navigate(alternativeLink.href)}
               />
             )}
             <Button label={link.label} size="regular" onPress={openLink} />

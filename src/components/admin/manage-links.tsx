@@ -18,31 +18,31 @@ export function ManageLinks() {
           leading={<IconTile icon="hammer" tone="blue" />}
           title="Tools"
           subtitle="Add, edit and retire"
-          onPress={() => router.push('/admin/tools')}
+          onPress={() => router.navigate('/admin/tools')}
         />
         <Row
           leading={<IconTile icon="people" tone="violet" />}
           title="Users"
           subtitle={users ? formatHeadcount(users, invites) : 'Invites and roles'}
-          onPress={() => router.push('/admin/users')}
+          onPress={() => router.navigate('/admin/users')}
         />
         <Row
           leading={<IconTile icon="pulse" tone="green" />}
           title="Activity"
           subtitle="Everything, by tool, person or date"
-          onPress={() => router.push('/admin/activity')}
+          onPress={() => router.navigate('/admin/activity')}
         />
         <Row
           leading={<IconTile icon="qr-code" tone="amber" />}
           title="Labels"
           subtitle="Print sheets or bind your own"
-          onPress={() => router.push('/admin/labels')}
+          onPress={() => router.navigate('/admin/labels')}
         />
         <Row
           leading={<IconTile icon="document-text" tone="grey" />}
           title="Import and export"
           subtitle="Excel or CSV"
-          onPress={() => router.push('/admin/import-export')}
+          onPress={() => router.navigate('/admin/import-export')}
         />
       </RowGroup>
     </Section>

@@ -86,7 +86,7 @@ function BatchButtons({ batch, onCheckOut }: { batch: ScanBatch; onCheckOut: () 
 
   function returnTools() {
     batch.updateEntries(heldIds, { isReturning: true });
-    router.push({ pathname: '/return-all', params: { toolIds: heldIds.join(',') } });
+    router.navigate({ pathname: '/return-all', params: { toolIds: heldIds.join(',') } });
   }
 
   return (

@@ -33,7 +33,7 @@ export function BatchItemSheet({ batch, item, onClose }: BatchItemSheetProps) {
 
   function reportProblem() {
     onClose();
-    router.push({ pathname: '/report-problem', params: { toolId: tool.id, severity: 'high' } });
+    router.navigate({ pathname: '/report-problem', params: { toolId: tool.id, severity: 'high' } });
   }
 
   return (

@@ -80,7 +80,7 @@ function LabelChoices({ onSelect }: LabelMenuProps) {
             leading={<IconTile icon="scan" tone="green" />}
             title="Bind in a row"
             subtitle="Scan a label for each tool"
-            onPress={() => router.push('/admin/bind-labels')}
+            onPress={() => router.navigate('/admin/bind-labels')}
           />
         </RowGroup>
       </Section>

@@ -77,7 +77,10 @@ export function MyToolList({ heldTools, offeredTools }: MyToolListProps) {
             variant="tinted"
             size="regular"
             onPress={() =>
-              router.push({ pathname: '/return-all', params: { toolIds: returnableIds.join(',') } })
+              router.navigate({
+                pathname: '/return-all',
+                params: { toolIds: returnableIds.join(',') },
+              })
             }
           />
         </ScreenFooter>

@@ -37,7 +37,7 @@ export function QueueStatusRow() {
       title="Offline queue"
       subtitle={label}
       subtitleTone={counts.unsentCount > 0 ? tone : undefined}
-      onPress={() => router.push('/queue')}
+      onPress={() => router.navigate('/queue')}
     />
   );
 }

@@ -42,7 +42,7 @@ export function BindLabelPicker({ qrValue, onClose }: { qrValue: string; onClose
     onClose();
     // `useLocalSearchParams` decodes a second time, which would corrupt a label with "%20".
     const params = { qrValue: encodeURIComponent(qrValue) };
-    router.push({ pathname: '/admin/tools/new', params });
+    router.navigate({ pathname: '/admin/tools/new', params });
   }
 
   return (

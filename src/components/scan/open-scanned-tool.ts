@@ -14,6 +14,6 @@ function getSheetPath(tool: Tool, userId: string) {
 /** Opens the sheet for what the user most likely came to do, or Tool detail if there is none. */
 export function openScannedTool(tool: Tool, userId: string): void {
   const pathname = getSheetPath(tool, userId);
-  if (pathname) router.push({ pathname, params: { toolId: tool.id } });
+  if (pathname) router.navigate({ pathname, params: { toolId: tool.id } });
   else openTool(tool);
 }

@@ -19,7 +19,7 @@ export function OrganisationSettings() {
           leading={<IconTile icon="business" tone="grey" />}
           title="Organisation name"
           subtitle={organisation.name}
-          onPress={() => router.push('/rename-organisation')}
+          onPress={() => router.navigate('/rename-organisation')}
         />
         <Row
           leading={<IconTile icon="earth" tone="grey" />}

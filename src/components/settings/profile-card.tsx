@@ -23,7 +23,7 @@ export function ProfileCard() {
           <IconButton
             icon="pencil"
             label="Edit your name"
-            onPress={() => router.push('/edit-name')}
+            onPress={() => router.navigate('/edit-name')}
           />
         }
       >

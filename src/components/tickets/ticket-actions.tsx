@@ -102,7 +102,7 @@ function UnresolvedActions({ ticket }: { ticket: Ticket }) {
         <Button
           label="Resolve ticket"
           icon="checkmark-circle"
-          onPress={() => router.push({ pathname: '/resolve-ticket', params })}
+          onPress={() => router.navigate({ pathname: '/resolve-ticket', params })}
         />
       )}
     </ButtonRow>

@@ -8,7 +8,7 @@ export function AddToolButton() {
       icon="add"
       label="Add tool"
       variant="tinted"
-      onPress={() => router.push('/admin/tools/new')}
+      onPress={() => router.navigate('/admin/tools/new')}
     />
   );
 }

@@ -19,7 +19,11 @@ export function NoTools() {
       icon="hammer-outline"
       title="No tools yet — add one"
       message="Have them in a spreadsheet? Import it from the Admin tab."
-      action={{ label: 'Add a tool', icon: 'add', onPress: () => router.push('/admin/tools/new') }}
+      action={{
+        label: 'Add a tool',
+        icon: 'add',
+        onPress: () => router.navigate('/admin/tools/new'),
+      }}
     />
   );
 }

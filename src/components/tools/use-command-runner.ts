@@ -42,7 +42,6 @@ export function useCommandRunner(tool: Tool): CommandRunner {
   const [running, setRunning] = useState<{ toolId: string; command: ToolCommand } | null>(null);
 
   const params = { toolId: tool.id };
-  // Unlike `push`, `navigate` opens one route for a double tap.
   const handlers: Record<ToolCommand, () => unknown> = {
     accept_transfer: () => router.navigate({ pathname: '/accept-transfer', params }),
     decline_transfer: declineOffer,

@@ -30,7 +30,7 @@ function listFilterOptions(people: readonly Person[]): FilterOption<StatusFilter
 }
 
 function openUser({ id }: User): void {
-  router.push({ pathname: '/admin/users/[id]', params: { id } });
+  router.navigate({ pathname: '/admin/users/[id]', params: { id } });
 }
 
 interface PeopleListProps {
@@ -90,7 +90,7 @@ function NoTeam() {
       action={{
         label: 'Invite your team',
         icon: 'person-add',
-        onPress: () => router.push('/admin/users/invite'),
+        onPress: () => router.navigate('/admin/users/invite'),
       }}
     />
   );

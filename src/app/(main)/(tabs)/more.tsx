@@ -27,7 +27,7 @@ export default function MoreScreen() {
             leading={<IconTile icon="time" tone="blue" />}
             title="My history"
             subtitle="Your loans and reports"
-            onPress={() => router.push('/history')}
+            onPress={() => router.navigate('/history')}
           />
         </RowGroup>
         <NotificationSettings />

@@ -28,7 +28,7 @@ export default function MyToolsScreen() {
           <IconButton
             icon="time-outline"
             label="My history"
-            onPress={() => router.push('/history')}
+            onPress={() => router.navigate('/history')}
           />
         }
       />

@@ -36,7 +36,7 @@ export default function ImportExportScreen() {
             <Button
               label="Import a spreadsheet"
               size="regular"
-              onPress={() => router.push('/admin/import')}
+              onPress={() => router.navigate('/admin/import')}
             />
           </Card>
         </Section>

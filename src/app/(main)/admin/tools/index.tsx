@@ -18,7 +18,7 @@ export default function AdminToolsScreen() {
       />
       <OfflineNotice />
       <ToolBrowser
-        onSelect={({ id }) => router.push({ pathname: '/admin/tools/[id]', params: { id } })}
+        onSelect={({ id }) => router.navigate({ pathname: '/admin/tools/[id]', params: { id } })}
       />
     </Screen>
   );

@@ -27,7 +27,7 @@ export default function UsersScreen() {
             icon="person-add"
             label="Invite people"
             variant="tinted"
-            onPress={() => router.push('/admin/users/invite')}
+            onPress={() => router.navigate('/admin/users/invite')}
           />
         }
       />
