@@ -6,11 +6,13 @@ from pathlib import Path
 import pytest
 import schemathesis
 
+from dev.server.processes import WAIT_TIMEOUT_SECONDS
 from tests.support.actions import check_out
 from tests.support.factories import create_invite, create_photo, create_ticket, create_tool
 
 CONFIG = {
     "seed": int(os.environ.get("FUZZ_SEED", "1")),
+    "request-timeout": WAIT_TIMEOUT_SECONDS,
     "generation": {
         "mode": "all",
         "max-examples": int(os.environ.get("FUZZ_EXAMPLE_COUNT", "20")),
