@@ -29,7 +29,10 @@ export function SwitchRow({ value, onChange, isDisabled = false, ...rowProps }: 
         {...rowProps}
         trailing={
           <Switch
-            aria-label={rowProps.title}
+            // `Switch` does not translate the `aria-` props.
+            accessible
+            accessibilityLabel={rowProps.title}
+            accessibilityState={{ checked: value }}
             value={value}
             onValueChange={onChange}
             disabled={isDisabled}
