@@ -12,6 +12,7 @@ import { MAX_LENGTH } from '@/constants/limits';
 import { useCreateOrganisation, useSignOut } from '@/hooks/use-auth';
 import { getDeviceTimeZone } from '@/lib/dates';
 import { displayNameSchema, organisationNameSchema } from '@/lib/form-fields';
+import { findTimeZone } from '@/lib/time-zones';
 
 const formSchema = z.object({ name: organisationNameSchema, display_name: displayNameSchema });
 
@@ -24,7 +25,8 @@ export default function CreateOrganisationScreen() {
   });
 
   const submitForm = handleSubmit((values) =>
-    createOrganisation.mutate({ ...values, time_zone: getDeviceTimeZone() }),
+    // A phone can report a name that the server refuses, such as "GMT+05:30".
+    createOrganisation.mutate({ ...values, time_zone: findTimeZone(getDeviceTimeZone())?.name }),
   );
 
   return (

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import * as dates from '@/lib/dates';
+
 import { Refusal } from '../../dev/fake-api/refusal';
 import {
   advanceTime,
@@ -26,6 +28,12 @@ async function requestCode(email = EMAIL) {
 async function signIn() {
   await requestCode();
   await fillField('6-digit code', app.fakeApi.getSignInCode(EMAIL)!);
+}
+
+async function createOrganisation(name: string) {
+  await fillField('Organisation name', name);
+  await fillField('Your name', 'Dana Reyes');
+  await pressButton('Create organisation');
 }
 
 it('opens Tools once a member enters the mailed code', async () => {
@@ -140,11 +148,21 @@ it('saves the name that an invited user enters at the first sign-in', async () =
 it('lets the first user create an organisation', async () => {
   await signIn();
 
-  await fillField('Organisation name', 'Shop A');
-  await fillField('Your name', 'Dana Reyes');
-  await pressButton('Create organisation');
+  await createOrganisation('Shop A');
 
   expect(await screen.findByText(/^Shop A/)).toBeOnTheScreen();
+});
+
+it.each([
+  ['Pacific/Auckland', 'Pacific/Auckland'],
+  ['GMT+05:30', 'UTC'],
+])('creates the organisation of a phone in %s with the time zone %s', async (zone, expected) => {
+  jest.spyOn(dates, 'getDeviceTimeZone').mockReturnValueOnce(zone);
+  await signIn();
+
+  await createOrganisation('Shop A');
+
+  expect(app.database.organisation?.time_zone).toBe(expected);
 });
 
 it('says why a session ended', async () => {
