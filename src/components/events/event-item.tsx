@@ -48,19 +48,20 @@ function EventSummary({ event, layout }: EventProps) {
 export function EventItem({ event, layout, isLast }: EventProps & { isLast: boolean }) {
   const photos = usePhotos(event);
   return (
-    <TimelineItem
-      {...EVENT_MARKERS[event.type]}
-      isLast={isLast}
-      trailing={<PhotoThumbnail photos={photos} size={SIZE.touchTarget} showsCount />}
-    >
-      {layout === 'log' ? (
-        <SpringPressable onPress={() => openTool({ id: event.tool_id })}>
-          <Text variant="bodyStrong">{joinDetails(event.tool_name, event.tool_asset_tag)}</Text>
-          <EventSummary event={event} layout={layout} />
-        </SpringPressable>
-      ) : (
-        <EventSummary event={event} layout={layout} />
-      )}
+    <TimelineItem {...EVENT_MARKERS[event.type]} isLast={isLast}>
+      <View style={styles.heading}>
+        {layout === 'log' ? (
+          <SpringPressable onPress={() => openTool({ id: event.tool_id })} style={styles.summary}>
+            <Text variant="bodyStrong">{joinDetails(event.tool_name, event.tool_asset_tag)}</Text>
+            <EventSummary event={event} layout={layout} />
+          </SpringPressable>
+        ) : (
+          <View style={styles.summary}>
+            <EventSummary event={event} layout={layout} />
+          </View>
+        )}
+        <PhotoThumbnail photos={photos} size={SIZE.touchTarget} showsCount />
+      </View>
       {event.note ? <TimelineNote text={event.note} /> : null}
       {event.is_pending && (
         <View style={styles.pending}>
@@ -72,5 +73,7 @@ export function EventItem({ event, layout, isLast }: EventProps & { isLast: bool
 }
 
 const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+  summary: { flex: 1 },
   pending: { alignItems: 'flex-start', marginTop: SPACING.xs },
 });

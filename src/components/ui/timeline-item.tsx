@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
 import type { IconName } from '@/components/ui/icon';
@@ -12,7 +12,6 @@ interface TimelineItemProps {
   tone: Tone;
   /** The last item has no line to a next one. */
   isLast: boolean;
-  trailing?: ReactNode;
 }
 
 /** One entry of a timeline. Stack the items without a gap, so that their lines connect. */
@@ -20,7 +19,6 @@ export function TimelineItem({
   icon,
   tone,
   isLast,
-  trailing,
   children,
 }: PropsWithChildren<TimelineItemProps>) {
   const styles = useStyles();
@@ -30,10 +28,7 @@ export function TimelineItem({
         <IconTile icon={icon} tone={tone} size={32} isRound />
         {!isLast && <View style={styles.line} />}
       </View>
-      <View style={[styles.content, !isLast && styles.spaced]}>
-        <View style={styles.texts}>{children}</View>
-        {trailing}
-      </View>
+      <View style={[styles.content, !isLast && styles.spaced]}>{children}</View>
     </View>
   );
 }
@@ -52,9 +47,8 @@ const useStyles = createThemedStyles((theme) => ({
   item: { flexDirection: 'row', gap: SPACING.md },
   marker: { alignItems: 'center' },
   line: { flex: 1, width: 2, backgroundColor: theme.divider },
-  content: { flex: 1, flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+  content: { flex: 1 },
   spaced: { paddingBottom: SPACING.lg },
-  texts: { flex: 1 },
   note: {
     marginVertical: SPACING.xs,
     paddingHorizontal: SPACING.md,
