@@ -2,12 +2,11 @@ import { BindStatus } from '@/components/labels/bind-status';
 import type { BindQueue } from '@/components/labels/use-bind-queue';
 import { goBack } from '@/components/nav/go-back';
 import { Header } from '@/components/nav/header';
-import { LoadFallback } from '@/components/status/load-fallback';
+import { ToolCacheGate } from '@/components/status/tool-cache-gate';
 import { NoTools } from '@/components/tools/no-tools';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen, ScreenBody } from '@/components/ui/screen';
 import { useAnnouncement } from '@/hooks/use-announcement';
-import { useSyncNow, useSyncStatus } from '@/hooks/use-sync-status';
 import { useToolCounts } from '@/hooks/use-tools';
 import { formatCount } from '@/lib/text';
 
@@ -21,18 +20,16 @@ export function BindSummary({ queue }: { queue: BindQueue }) {
       <Header title="Bind labels" subtitle={subtitle} onBack={goBack} />
       <ScreenBody>
         {queue.lastBoundTool && <BindStatus queue={queue} />}
-        <SummaryState queue={queue} />
+        <ToolCacheGate>
+          <SummaryState queue={queue} />
+        </ToolCacheGate>
       </ScreenBody>
     </Screen>
   );
 }
 
 function SummaryState({ queue }: { queue: BindQueue }) {
-  const { isFirstLoad, loadError } = useSyncStatus();
-  const { mutate: syncNow } = useSyncNow();
   const toolCounts = useToolCounts();
-
-  if (isFirstLoad) return <LoadFallback subject="your tools" error={loadError} onRetry={syncNow} />;
   if (toolCounts.active === 0) return <NoTools />;
   if (queue.skippedCount > 0) {
     return (

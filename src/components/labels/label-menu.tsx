@@ -6,14 +6,14 @@ import { LabelSample } from '@/components/labels/label-sample';
 import { LabelToolPicker } from '@/components/labels/label-tool-picker';
 import { goBack } from '@/components/nav/go-back';
 import { Header } from '@/components/nav/header';
-import { LoadFallback } from '@/components/status/load-fallback';
 import { OfflineNotice } from '@/components/status/offline-notice';
+import { ToolCacheGate } from '@/components/status/tool-cache-gate';
 import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Screen, ScreenBody } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { IconTile } from '@/components/ui/tile';
-import { useSyncNow, useSyncStatus } from '@/hooks/use-sync-status';
+import { useSyncNow } from '@/hooks/use-sync-status';
 import { useTools } from '@/hooks/use-tools';
 import type { LabelSource } from '@/lib/label-batch';
 import { formatCount } from '@/lib/text';
@@ -26,18 +26,15 @@ interface LabelMenuProps {
 
 /** The screen that asks which labels to print, and leads to binding bought ones. */
 export function LabelMenu({ onSelect }: LabelMenuProps) {
-  const { isFirstLoad, loadError } = useSyncStatus();
   const { mutateAsync: syncNow } = useSyncNow();
   return (
     <Screen>
       <Header title="Labels" subtitle="Print sheets or bind your own" onBack={goBack} />
       <OfflineNotice />
       <ScreenBody onRefresh={syncNow}>
-        {isFirstLoad ? (
-          <LoadFallback subject="your tools" error={loadError} onRetry={syncNow} />
-        ) : (
+        <ToolCacheGate>
           <LabelChoices onSelect={onSelect} />
-        )}
+        </ToolCacheGate>
       </ScreenBody>
     </Screen>
   );

@@ -4,14 +4,14 @@ import { useDeferredValue, useState } from 'react';
 import type { Tool } from '@/api/generated';
 import { FilterPills } from '@/components/forms/filter-pills';
 import { SearchField } from '@/components/forms/search-field';
-import { LoadFallback } from '@/components/status/load-fallback';
+import { ToolCacheGate } from '@/components/status/tool-cache-gate';
 import { NoTools } from '@/components/tools/no-tools';
 import { DEFAULT_TOOL_FILTER, TOOL_FILTERS } from '@/components/tools/tool-filters';
 import { ToolRow } from '@/components/tools/tool-row';
 import { EmptyState } from '@/components/ui/empty-state';
 import { RowList } from '@/components/ui/list';
 import { ScreenBody, ScreenToolbar } from '@/components/ui/screen';
-import { useSyncNow, useSyncStatus } from '@/hooks/use-sync-status';
+import { useSyncNow } from '@/hooks/use-sync-status';
 import { useToolCounts, useTools } from '@/hooks/use-tools';
 
 /** The tool list with search and filters. The route's `filter` parameter selects the filter. */
@@ -22,22 +22,14 @@ export function ToolBrowser({ onSelect }: { onSelect: (tool: Tool) => void }) {
   const deferredQuery = useDeferredValue(query);
   const tools = useTools({ ...selected.filter, query: deferredQuery });
   const counts = useToolCounts();
-  const { isFirstLoad, loadError } = useSyncStatus();
   const { mutateAsync: syncNow } = useSyncNow();
 
   if (counts.active + counts.retired === 0) {
     return (
       <ScreenBody onRefresh={syncNow}>
-        {isFirstLoad ? (
-          <LoadFallback
-            subject="the tools"
-            error={loadError}
-            onRetry={syncNow}
-            skeletonRowCount={8}
-          />
-        ) : (
+        <ToolCacheGate skeletonRowCount={8}>
           <NoTools />
-        )}
+        </ToolCacheGate>
       </ScreenBody>
     );
   }
