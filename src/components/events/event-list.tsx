@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EventItem, type EventLayout } from '@/components/events/event-item';
@@ -15,29 +15,33 @@ import { formatDay, isSameDay } from '@/lib/dates';
 import type { EventRow } from '@/lib/pending-rows';
 import { capitalizeText } from '@/lib/text';
 
+const NO_HISTORY = (
+  <EmptyState
+    icon="time-outline"
+    title="No history yet"
+    message="Check-outs, check-ins and reports will appear here."
+  />
+);
+
 interface EventListProps {
   query: ReturnType<typeof useEvents>;
   layout: EventLayout;
-  emptyTitle?: string;
-  emptyMessage?: string;
-  emptyAction?: { label: string; onPress: () => void };
+  emptyState?: ReactElement;
 }
 
 /** A timeline that loads more as it scrolls. `children` scroll with it, above the first event. */
 export function EventList({
   query,
   layout,
-  emptyTitle = 'No history yet',
-  emptyMessage = 'Check-outs, check-ins and reports will appear here.',
-  emptyAction,
+  emptyState = NO_HISTORY,
   children,
 }: PropsWithChildren<EventListProps>) {
   const { mutateAsync: syncNow } = useSyncNow();
   const { events } = query;
 
-  function isInSameGroup(event: EventRow, neighbour: EventRow | undefined): boolean {
-    if (!neighbour) return false;
-    return layout === 'tool' || isSameDay(event.occurred_at, neighbour.occurred_at);
+  function isInSameGroup(event: EventRow, adjacentEvent: EventRow | undefined): boolean {
+    if (!adjacentEvent) return false;
+    return layout === 'tool' || isSameDay(event.occurred_at, adjacentEvent.occurred_at);
   }
 
   return (
@@ -52,16 +56,7 @@ export function EventList({
         />
       )}
       ListHeaderComponent={children ? <View style={styles.header}>{children}</View> : null}
-      ListEmptyComponent={
-        query.data && (
-          <EmptyState
-            icon="time-outline"
-            title={emptyTitle}
-            message={emptyMessage}
-            action={emptyAction}
-          />
-        )
-      }
+      ListEmptyComponent={query.data && emptyState}
       // A footer, so that pending events alone do not pass for the whole history.
       ListFooterComponent={
         query.data ? null : (

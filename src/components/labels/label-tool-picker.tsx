@@ -3,10 +3,10 @@ import { useDeferredValue, useState } from 'react';
 import type { Tool } from '@/api/generated';
 import { CheckboxRow } from '@/components/forms/checkbox-row';
 import { PickerSheet } from '@/components/nav/picker-sheet';
+import { NoToolChoices } from '@/components/tools/tool-picker';
 import { ToolTile } from '@/components/tools/tool-tile';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
-import { EmptyState } from '@/components/ui/empty-state';
 import { useTools } from '@/hooks/use-tools';
 import { formatNumber, joinDetails } from '@/lib/text';
 
@@ -53,13 +53,7 @@ export function LabelToolPicker({ onConfirm, onClose }: LabelToolPickerProps) {
           onChange={(isChecked) => setSelected([tool], isChecked)}
         />
       )}
-      emptyState={
-        <EmptyState
-          icon="search"
-          tone="grey"
-          title={query ? 'No matching tools' : 'No tools yet'}
-        />
-      }
+      emptyState={<NoToolChoices query={query} />}
       footer={
         <ButtonRow>
           <Button

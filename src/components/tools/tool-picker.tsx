@@ -2,6 +2,7 @@ import { useDeferredValue, useState } from 'react';
 
 import type { Tool } from '@/api/generated';
 import { PickerSheet, type PickerFrameProps } from '@/components/nav/picker-sheet';
+import { NoMatches } from '@/components/status/no-matches';
 import { ToolRow } from '@/components/tools/tool-row';
 import { EmptyState } from '@/components/ui/empty-state';
 import { useTools } from '@/hooks/use-tools';
@@ -25,18 +26,12 @@ export function ToolPicker({ filter, onSelect, ...frameProps }: ToolPickerProps)
       onQueryChange={setQuery}
       items={tools}
       renderRow={(tool) => <ToolRow tool={tool} onSelect={onSelect} />}
-      emptyState={
-        query ? (
-          <EmptyState
-            icon="search"
-            tone="grey"
-            title="No matching tools"
-            message="Check the spelling, or try the tag."
-          />
-        ) : (
-          <EmptyState icon="hammer-outline" title="No tools to choose from" />
-        )
-      }
+      emptyState={<NoToolChoices query={query} />}
     />
   );
+}
+
+export function NoToolChoices({ query }: { query: string }) {
+  if (!query) return <EmptyState icon="hammer-outline" title="No tools to choose from" />;
+  return <NoMatches subject="tools" message="Check the spelling, or try the tag." />;
 }

@@ -6,6 +6,7 @@ import { FilterPills, type FilterOption } from '@/components/forms/filter-pills'
 import { SearchField } from '@/components/forms/search-field';
 import { InviteRow } from '@/components/invites/invite-row';
 import { InviteSheet } from '@/components/invites/invite-sheet';
+import { NoMatches } from '@/components/status/no-matches';
 import { EmptyState } from '@/components/ui/empty-state';
 import { RowList } from '@/components/ui/list';
 import { ScreenToolbar } from '@/components/ui/screen';
@@ -67,10 +68,8 @@ export function PeopleList({ people, onRefresh }: PeopleListProps) {
         }
         onRefresh={onRefresh}
         ListEmptyComponent={
-          <EmptyState
-            icon="search"
-            tone="grey"
-            title="No matching users"
+          <NoMatches
+            subject="users"
             message={query ? 'Check the spelling, or try another filter.' : 'Try another filter.'}
           />
         }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { User } from '@/api/generated';
 import { PickerSheet, type PickerFrameProps } from '@/components/nav/picker-sheet';
 import { LoadFallback } from '@/components/status/load-fallback';
-import { EmptyState } from '@/components/ui/empty-state';
+import { NoMatches } from '@/components/status/no-matches';
 import { UserRow } from '@/components/users/user-row';
 import { useUsers } from '@/hooks/use-users';
 import { searchPeople } from '@/lib/people';
@@ -26,12 +26,7 @@ export function UserPicker({ onSelect, ...frameProps }: UserPickerProps) {
       renderRow={(user) => <UserRow user={user} onSelect={onSelect} />}
       emptyState={
         users ? (
-          <EmptyState
-            icon="search"
-            tone="grey"
-            title="No matching users"
-            message="Check the spelling, or try their email address."
-          />
+          <NoMatches subject="users" message="Check the spelling, or try their email address." />
         ) : (
           <LoadFallback subject="the users" error={error} onRetry={refetch} />
         )

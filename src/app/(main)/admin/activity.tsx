@@ -5,6 +5,7 @@ import { EventList } from '@/components/events/event-list';
 import { ExportEventsButton } from '@/components/exports/export-events-button';
 import { goBack } from '@/components/nav/go-back';
 import { Header } from '@/components/nav/header';
+import { NoMatches } from '@/components/status/no-matches';
 import { OfflineNotice } from '@/components/status/offline-notice';
 import { Screen, ScreenToolbar } from '@/components/ui/screen';
 import { useEvents } from '@/hooks/use-events';
@@ -23,11 +24,13 @@ export default function ActivityScreen() {
   };
   const query = useEvents(filter);
   const isFiltered = Object.values(filter).some(Boolean);
-  const noMatchesProps = {
-    emptyTitle: 'No matching activity',
-    emptyMessage: 'Try another tool, person or date.',
-    emptyAction: { label: 'Clear filters', onPress: () => setSelection({}) },
-  };
+  const noMatches = (
+    <NoMatches
+      subject="activity"
+      message="Try another tool, person or date."
+      action={{ label: 'Clear filters', onPress: () => setSelection({}) }}
+    />
+  );
 
   return (
     <Screen>
@@ -46,7 +49,7 @@ export default function ActivityScreen() {
         key={JSON.stringify(filter)}
         query={query}
         layout="log"
-        {...(isFiltered && noMatchesProps)}
+        emptyState={isFiltered ? noMatches : undefined}
       />
     </Screen>
   );
