@@ -3,7 +3,13 @@ import dayjs from 'dayjs';
 
 import type { CurrentUser } from '@/api/generated';
 
-import { createTestApp, pressButton, type TestApp } from '../support/render-app';
+import {
+  createTestApp,
+  fillField,
+  pressButton,
+  pressControl,
+  type TestApp,
+} from '../support/render-app';
 
 let app: TestApp;
 let admin: CurrentUser;
@@ -54,6 +60,16 @@ describe('an organisation that is set up', () => {
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
     expect(screen.queryByText('Impact Drill')).toBeNull();
+  });
+
+  it('opens a list without the search that was left in the Tools tab', async () => {
+    await app.renderApp(admin, '/?filter=overdue');
+    await fillField('Search by name or tag', 'drill');
+    await pressControl('tab', 'Admin');
+
+    await pressButton('Overdue: 1');
+
+    expect(await screen.findByText('Clamp Meter')).toBeOnTheScreen();
   });
 
   it('counts active users and pending invites', async () => {

@@ -89,6 +89,34 @@ it('says when no tool matches the search', async () => {
   expect(screen.getByText('No matching tools')).toBeOnTheScreen();
 });
 
+it('leads from a search under All to the retired tool that matches', async () => {
+  app.database.addTool({ name: 'Old Drill', asset_tag: 'D-09', status: 'retired' });
+  await app.renderApp(employee);
+  await fillField('Search by name or tag', 'd-09');
+
+  await pressButton('Show 1 retired tool');
+
+  expect(screen.getByText('Old Drill')).toBeOnTheScreen();
+});
+
+it('leads to a match that the selected status excludes', async () => {
+  addHeldTool({ name: 'Impact Drill' });
+  await app.renderApp(employee, '/?filter=available');
+  await fillField('Search by name or tag', 'drill');
+
+  await pressButton('Show 1 other tool');
+
+  expect(screen.getByText('Impact Drill')).toBeOnTheScreen();
+});
+
+it('says what an empty filter means', async () => {
+  app.database.addTool();
+
+  await app.renderApp(employee, '/?filter=overdue');
+
+  expect(screen.getByRole('heading', { name: 'Nothing is overdue' })).toBeOnTheScreen();
+});
+
 it('opens Tool detail from a row', async () => {
   const drill = app.database.addTool({ name: 'Impact Drill' });
   await app.renderApp(employee);

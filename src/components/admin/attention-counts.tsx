@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { openToolList } from '@/components/admin/open-tool-list';
+import { openToolList } from '@/components/tools/open-tool-list';
 import { SpringPressable } from '@/components/ui/spring-pressable';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SHADOW, SPACING, type Tone } from '@/constants/theme';

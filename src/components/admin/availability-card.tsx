@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 
-import { openToolList } from '@/components/admin/open-tool-list';
+import { openToolList } from '@/components/tools/open-tool-list';
 import { SpringPressable } from '@/components/ui/spring-pressable';
 import { Text } from '@/components/ui/text';
 import { FIXED_COLORS, RADIUS, SIZE, SPACING } from '@/constants/theme';

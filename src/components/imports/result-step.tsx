@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ImportReport } from '@/api/generated';
 import { ImportCounts } from '@/components/imports/import-counts';
 import { RowMessageList } from '@/components/imports/row-message-list';
+import { buildToolListHref } from '@/components/tools/open-tool-list';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -26,7 +27,11 @@ export function ResultStep({ report }: { report: ImportReport }) {
       </RowMessageList>
       <ScreenFooter>
         <ButtonRow>
-          <Button label="View tools" variant="neutral" onPress={() => router.dismissTo('/')} />
+          <Button
+            label="View tools"
+            variant="neutral"
+            onPress={() => router.dismissTo(buildToolListHref('active'))}
+          />
           <Button
             label="Print labels"
             icon="qr-code"

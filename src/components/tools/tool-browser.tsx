@@ -1,23 +1,28 @@
-import { router, useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, useState } from 'react';
 
 import type { Tool } from '@/api/generated';
 import { FilterPills } from '@/components/forms/filter-pills';
 import { SearchField } from '@/components/forms/search-field';
 import { ToolCacheGate } from '@/components/status/tool-cache-gate';
+import { NoMatchingTools } from '@/components/tools/no-matching-tools';
 import { NoTools } from '@/components/tools/no-tools';
 import { DEFAULT_TOOL_FILTER, TOOL_FILTERS } from '@/components/tools/tool-filters';
 import { ToolRow } from '@/components/tools/tool-row';
-import { EmptyState } from '@/components/ui/empty-state';
 import { RowList } from '@/components/ui/list';
 import { ScreenBody, ScreenToolbar } from '@/components/ui/screen';
 import { useSyncNow } from '@/hooks/use-sync-status';
 import { useToolCounts, useTools } from '@/hooks/use-tools';
 
-/** The tool list with search and filters. The route's `filter` parameter selects the filter. */
-export function ToolBrowser({ onSelect }: { onSelect: (tool: Tool) => void }) {
-  const params = useLocalSearchParams<{ filter?: string }>();
-  const selected = TOOL_FILTERS.find(({ value }) => value === params.filter) ?? DEFAULT_TOOL_FILTER;
+interface ToolBrowserProps {
+  /** The `value` of a filter option. Anything else selects the default. */
+  initialFilter?: string;
+  onSelect: (tool: Tool) => void;
+}
+
+/** The tool list with search and filters. */
+export function ToolBrowser({ initialFilter, onSelect }: ToolBrowserProps) {
+  const [filterValue, setFilterValue] = useState(initialFilter);
+  const selected = TOOL_FILTERS.find(({ value }) => value === filterValue) ?? DEFAULT_TOOL_FILTER;
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const tools = useTools({ ...selected.filter, query: deferredQuery });
@@ -46,7 +51,7 @@ export function ToolBrowser({ onSelect }: { onSelect: (tool: Tool) => void }) {
           label="Status"
           options={options}
           value={selected.value}
-          onChange={(filter) => router.setParams({ filter })}
+          onChange={setFilterValue}
         />
       </ScreenToolbar>
       <RowList
@@ -55,11 +60,10 @@ export function ToolBrowser({ onSelect }: { onSelect: (tool: Tool) => void }) {
         renderItem={({ item }) => <ToolRow tool={item} onSelect={onSelect} />}
         onRefresh={syncNow}
         ListEmptyComponent={
-          <EmptyState
-            icon="search"
-            tone="grey"
-            title="No matching tools"
-            message={query ? 'Check the spelling, or try another filter.' : 'Try another filter.'}
+          <NoMatchingTools
+            query={deferredQuery}
+            option={selected}
+            onFilterChange={setFilterValue}
           />
         }
       />

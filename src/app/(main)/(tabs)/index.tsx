@@ -1,3 +1,5 @@
+import { useLocalSearchParams } from 'expo-router';
+
 import { Header } from '@/components/nav/header';
 import { OfflineNotice } from '@/components/status/offline-notice';
 import { AddToolButton } from '@/components/tools/add-tool-button';
@@ -11,6 +13,7 @@ import { formatAge } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
 
 export default function ToolsScreen() {
+  const { filter, openedAt } = useLocalSearchParams<{ filter?: string; openedAt?: string }>();
   const now = useNow();
   const { organisation, isAdmin } = useSession();
   const { isOnline, lastSyncedAt } = useSyncStatus();
@@ -23,7 +26,7 @@ export default function ToolsScreen() {
         action={isAdmin && <AddToolButton />}
       />
       <OfflineNotice />
-      <ToolBrowser onSelect={openTool} />
+      <ToolBrowser key={openedAt} initialFilter={filter} onSelect={openTool} />
     </Screen>
   );
 }
