@@ -135,6 +135,14 @@ it.each([
   expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
 });
 
+it('leads an admin from the empty state to the import', async () => {
+  await app.renderApp(app.database.addUser({ role: 'admin' }));
+
+  await pressButton('Import a spreadsheet');
+
+  expect(app.getPathname()).toBe('/admin/import');
+});
+
 it('loads the tools on Try again after the first load failed', async () => {
   app.database.addTool({ name: 'Impact Drill' });
   app.fakeApi.switches.isOffline = true;

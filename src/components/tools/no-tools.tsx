@@ -18,11 +18,15 @@ export function NoTools() {
     <EmptyState
       icon="hammer-outline"
       title="No tools yet — add one"
-      message="Have them in a spreadsheet? Import it from the Admin tab."
+      message="A name and a tag are enough to start."
       action={{
         label: 'Add a tool',
         icon: 'add',
         onPress: () => router.navigate('/admin/tools/new'),
+      }}
+      secondaryAction={{
+        label: 'Import a spreadsheet',
+        onPress: () => router.navigate('/admin/import'),
       }}
     />
   );

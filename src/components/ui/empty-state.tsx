@@ -7,15 +7,30 @@ import { IconTile } from '@/components/ui/tile';
 import { RADIUS, SPACING, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
+interface EmptyStateAction {
+  label: string;
+  icon?: IconName;
+  onPress: () => void;
+}
+
 interface EmptyStateProps {
   icon: IconName;
   title: string;
   message?: string;
   tone?: Tone;
-  action?: { label: string; icon?: IconName; onPress: () => void };
+  action?: EmptyStateAction;
+  /** A link under `action`. */
+  secondaryAction?: EmptyStateAction;
 }
 
-export function EmptyState({ icon, title, message, tone = 'blue', action }: EmptyStateProps) {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone = 'blue',
+  action,
+  secondaryAction,
+}: EmptyStateProps) {
   const theme = useTheme();
   return (
     <View style={styles.container}>
@@ -34,6 +49,7 @@ export function EmptyState({ icon, title, message, tone = 'blue', action }: Empt
       {action && (
         <View style={styles.action}>
           <Button size="regular" {...action} />
+          {secondaryAction && <Button size="regular" variant="plain" {...secondaryAction} />}
         </View>
       )}
     </View>
@@ -52,5 +68,5 @@ const styles = StyleSheet.create({
   illustration: { padding: SPACING.lg, marginBottom: SPACING.md },
   outerDisc: { ...StyleSheet.absoluteFill, borderRadius: RADIUS.round, opacity: 0.45 },
   message: { maxWidth: 300 },
-  action: { minWidth: 180, marginTop: SPACING.lg },
+  action: { minWidth: 180, gap: SPACING.xs, marginTop: SPACING.lg },
 });
