@@ -106,6 +106,17 @@ describe('a new organisation', () => {
     expect(screen.queryByText('Overdue')).toBeNull();
   });
 
+  it('keeps the first steps hidden after a restart', async () => {
+    await app.renderApp(admin, '/admin');
+    await pressButton('Hide these steps');
+
+    screen.unmount();
+    await app.renderApp(admin, '/admin');
+
+    expect(screen.getByText('1 active')).toBeOnTheScreen();
+    expect(screen.queryByText('Get set up')).toBeNull();
+  });
+
   it('is led to labels once it has a tool', async () => {
     app.database.addTool({ qr_value: null });
 

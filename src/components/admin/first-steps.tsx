@@ -5,12 +5,14 @@ import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/divider';
+import { IconButton } from '@/components/ui/icon-button';
 import { PegboardBackground } from '@/components/ui/pegboard-background';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { IconTile, Tile } from '@/components/ui/tile';
 import { SPACING } from '@/constants/theme';
 import { useInvites } from '@/hooks/use-invites';
+import { usePreference } from '@/hooks/use-preference';
 import { useUsers } from '@/hooks/use-users';
 import type { ToolCounts } from '@/lib/tool-state';
 
@@ -50,10 +52,11 @@ const STEPS: Step[] = [
   },
 ];
 
-/** The set-up checklist of a new organisation. Renders nothing once every step is done. */
+/** The set-up checklist of a new organisation. Renders nothing once it is complete or hidden. */
 export function FirstSteps({ counts }: { counts: ToolCounts }) {
   const { data: users } = useUsers();
   const { data: invites } = useInvites();
+  const [visibility, saveVisibility] = usePreference('first-steps');
   // `team` is undefined until it has loaded, so that the card does not flash for a finished set-up.
   const isDoneById = {
     tools: counts.active > 0,
@@ -61,22 +64,12 @@ export function FirstSteps({ counts }: { counts: ToolCounts }) {
     team: users && invites && users.length + invites.length > 1,
   };
   const nextStep = STEPS.find(({ id }) => isDoneById[id] === false);
-  if (!nextStep) return null;
+  if (!nextStep || visibility === undefined || visibility === 'hidden') return null;
 
   const doneCount = STEPS.filter(({ id }) => isDoneById[id]).length;
   return (
     <Card isPadded={false}>
-      <View style={styles.banner}>
-        <PegboardBackground />
-        <Text role="heading" variant="title" color="white">
-          Get set up
-        </Text>
-        <Text color="white">
-          {doneCount === 0
-            ? 'Three steps to your first check-out'
-            : `${doneCount} of ${STEPS.length} steps done`}
-        </Text>
-      </View>
+      <ProgressBanner doneCount={doneCount} onHide={() => saveVisibility('hidden')} />
       {STEPS.map((step, index) => (
         <View key={step.id}>
           {index > 0 && <Divider />}
@@ -92,6 +85,23 @@ export function FirstSteps({ counts }: { counts: ToolCounts }) {
         </View>
       ))}
     </Card>
+  );
+}
+
+function ProgressBanner({ doneCount, onHide }: { doneCount: number; onHide: () => void }) {
+  return (
+    <View style={styles.banner}>
+      <PegboardBackground />
+      <View style={styles.bannerTexts}>
+        <Text role="heading" variant="title" color="white">
+          Get set up
+        </Text>
+        <Text color="white">
+          {doneCount === 0 ? 'Three quick steps' : `${doneCount} of ${STEPS.length} steps done`}
+        </Text>
+      </View>
+      <IconButton icon="close" label="Hide these steps" variant="scrim" onPress={onHide} />
+    </View>
   );
 }
 
@@ -133,6 +143,7 @@ function PendingStep({ step, number, isNext }: { step: Step; number: number; isN
 }
 
 const styles = StyleSheet.create({
-  banner: { padding: SPACING.lg },
+  banner: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, padding: SPACING.lg },
+  bannerTexts: { flex: 1 },
   buttons: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
 });

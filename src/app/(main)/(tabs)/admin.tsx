@@ -21,9 +21,9 @@ export default function AdminScreen() {
       <OfflineNotice />
       <ScreenBody onRefresh={syncNow}>
         <ToolCacheGate subject="the overview" skeletonRowCount={3}>
+          <FirstSteps counts={counts} />
           {counts.active > 0 && <AvailabilityCard counts={counts} />}
           {counts.active > 0 && <AttentionCounts counts={counts} />}
-          <FirstSteps counts={counts} />
         </ToolCacheGate>
         <ManageLinks />
       </ScreenBody>
