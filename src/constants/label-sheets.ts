@@ -7,6 +7,8 @@ interface LabelSheetLayout {
   rowCount: number;
 }
 
+export const LABEL_SHEET_IDS: readonly LabelSheet[] = ['avery_5160', 'avery_l7163', 'roll_57x32'];
+
 export const LABEL_SHEETS: Record<LabelSheet, LabelSheetLayout> = {
   avery_5160: {
     label: 'Letter',

@@ -7,9 +7,11 @@ import { buildPdfRequest, type LabelBatch } from '@/lib/label-batch';
 import { useDownloadFile } from './use-api';
 import { useOnlineWrite } from './use-online-write';
 
+export type LabelDestination = 'printer' | 'share_sheet';
+
 interface LabelOutput {
   batch: LabelBatch;
-  destination: 'printer' | 'share_sheet';
+  destination: LabelDestination;
 }
 
 /** Gives the batch's unlabelled tools a QR value, then prints or shares its PDF. */

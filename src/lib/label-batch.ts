@@ -5,7 +5,7 @@ import { MAX_LABEL_COUNT } from '@/constants/limits';
 /** What to print: a label for each tool, or blanks to bind later. */
 export type LabelSource = { tools: readonly Tool[] } | { blankCount: number };
 
-export interface BatchPosition {
+interface BatchPosition {
   sheet: LabelSheet;
   /** The first free label on the first sheet. */
   startIndex: number;

@@ -68,6 +68,17 @@ it('shares the label of the tool in toolId', async () => {
   expect(app.services.documents.shareFile).toHaveBeenCalledTimes(1);
 });
 
+it('starts on the kind of sheet that was selected last', async () => {
+  await app.renderApp(admin, '/admin/labels');
+  await pressButton('All unlabelled tools');
+  await pressControl('radio', 'Roll');
+  await pressButton('Back');
+
+  await pressButton('All unlabelled tools');
+
+  expect(screen.getByRole('radio', { name: 'Roll' })).toBeChecked();
+});
+
 it('says so when toolId is unknown', async () => {
   await app.renderApp(admin, '/admin/labels?toolId=unknown');
 

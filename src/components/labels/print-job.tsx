@@ -1,33 +1,17 @@
-import { useState } from 'react';
-
-import { getErrorMessage } from '@/api/errors';
 import { BatchResult } from '@/components/labels/batch-result';
 import { SheetOptions } from '@/components/labels/sheet-options';
+import { type PrintJobState, usePrintJob } from '@/components/labels/use-print-job';
 import { Header } from '@/components/nav/header';
 import { OfflineNotice } from '@/components/status/offline-notice';
 import { ErrorBanner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Screen, ScreenBody, ScreenFooter } from '@/components/ui/screen';
-import { useOutputLabels } from '@/hooks/use-labels';
-import { useSession } from '@/hooks/use-session';
-import {
-  buildLabelBatch,
-  getDefaultSheet,
-  getLabelsPerSheet,
-  type LabelBatch,
-  type LabelSource,
-} from '@/lib/label-batch';
+import { getLabelsPerSheet, type LabelBatch, type LabelSource } from '@/lib/label-batch';
 import { formatCount, formatNumber, joinDetails } from '@/lib/text';
 
-function describeBatch({
-  tools,
-  sheet,
-  offset,
-  labelCount,
-  sheetCount,
-  remainingCount,
-}: LabelBatch): string {
+function describeBatch(batch: LabelBatch): string {
+  const { tools, sheet, offset, labelCount, sheetCount, remainingCount } = batch;
   const totalCount = offset + labelCount + remainingCount;
   if (totalCount === 1 && tools?.[0]) return joinDetails(tools[0].asset_tag, tools[0].name);
   const range = `${formatNumber(offset + 1)}–${formatNumber(offset + labelCount)}`;
@@ -40,34 +24,21 @@ function describeBatch({
 
 /** The screen that prints the labels of `source`, one batch after another. */
 export function PrintJob({ source, onClose }: { source: LabelSource; onClose: () => void }) {
-  const { organisation } = useSession();
-  const output = useOutputLabels();
-  const [position, setPosition] = useState({
-    sheet: getDefaultSheet(organisation.time_zone),
-    startIndex: 0,
-    offset: 0,
-  });
-  const batch = buildLabelBatch(source, position);
-  const pendingDestination = output.isPending ? output.variables.destination : null;
+  const job = usePrintJob(source);
+  const { batch, finishedBatch } = job;
 
-  function openNextBatch({ sheet, offset, labelCount }: LabelBatch) {
-    setPosition({ sheet, startIndex: 0, offset: offset + labelCount });
-    output.reset();
-  }
-
-  if (output.isSuccess) {
-    const finishedBatch = output.variables.batch;
+  if (finishedBatch) {
     return (
       <Screen>
         <Header
           title="Print labels"
           subtitle={describeBatch(finishedBatch)}
-          onBack={output.reset}
+          onBack={job.reopenBatch}
         />
         <BatchResult
           batch={finishedBatch}
-          onRepeat={output.reset}
-          onNextBatch={() => openNextBatch(finishedBatch)}
+          onRepeat={job.reopenBatch}
+          onNextBatch={() => job.openNextBatch(finishedBatch)}
           onDone={onClose}
         />
       </Screen>
@@ -79,28 +50,39 @@ export function PrintJob({ source, onClose }: { source: LabelSource; onClose: ()
       <Header title="Print labels" subtitle={describeBatch(batch)} onBack={onClose} />
       <OfflineNotice />
       <ScreenBody>
-        <SheetOptions batch={batch} onChange={setPosition} />
+        <SheetOptions
+          batch={batch}
+          onSheetChange={job.selectSheet}
+          onStartChange={job.setStartIndex}
+        />
       </ScreenBody>
-      <ScreenFooter>
-        <ErrorBanner message={output.error && getErrorMessage(output.error)} />
-        <ButtonRow>
-          <Button
-            label="Share PDF"
-            icon="share-outline"
-            variant="tinted"
-            isLoading={pendingDestination === 'share_sheet'}
-            isDisabled={pendingDestination === 'printer'}
-            onPress={() => output.mutate({ batch, destination: 'share_sheet' })}
-          />
-          <Button
-            label="Print"
-            icon="print"
-            isLoading={pendingDestination === 'printer'}
-            isDisabled={pendingDestination === 'share_sheet'}
-            onPress={() => output.mutate({ batch, destination: 'printer' })}
-          />
-        </ButtonRow>
-      </ScreenFooter>
+      <OutputFooter job={job} />
     </Screen>
+  );
+}
+
+function OutputFooter({ job }: { job: PrintJobState }) {
+  const { pendingDestination } = job;
+  return (
+    <ScreenFooter>
+      <ErrorBanner message={job.errorMessage} />
+      <ButtonRow>
+        <Button
+          label="Share PDF"
+          icon="share-outline"
+          variant="tinted"
+          isLoading={pendingDestination === 'share_sheet'}
+          isDisabled={pendingDestination === 'printer'}
+          onPress={() => job.outputBatch('share_sheet')}
+        />
+        <Button
+          label="Print"
+          icon="print"
+          isLoading={pendingDestination === 'printer'}
+          isDisabled={pendingDestination === 'share_sheet'}
+          onPress={() => job.outputBatch('printer')}
+        />
+      </ButtonRow>
+    </ScreenFooter>
   );
 }

@@ -5,20 +5,23 @@ import { SegmentedControl } from '@/components/forms/segmented-control';
 import { LabelSample } from '@/components/labels/label-sample';
 import { SheetPreview } from '@/components/labels/sheet-preview';
 import { Text } from '@/components/ui/text';
-import { LABEL_SHEETS } from '@/constants/label-sheets';
-import { type BatchPosition, getLabelsPerSheet, type LabelBatch } from '@/lib/label-batch';
+import { LABEL_SHEET_IDS, LABEL_SHEETS } from '@/constants/label-sheets';
+import { getLabelsPerSheet, type LabelBatch } from '@/lib/label-batch';
 
-const SHEETS: readonly LabelSheet[] = ['avery_5160', 'avery_l7163', 'roll_57x32'];
-const SHEET_OPTIONS = SHEETS.map((sheet) => ({ value: sheet, label: LABEL_SHEETS[sheet].label }));
+const SHEET_OPTIONS = LABEL_SHEET_IDS.map((sheet) => ({
+  value: sheet,
+  label: LABEL_SHEETS[sheet].label,
+}));
 
 interface SheetOptionsProps {
   batch: LabelBatch;
-  onChange: (position: BatchPosition) => void;
+  onSheetChange: (sheet: LabelSheet) => void;
+  onStartChange: (startIndex: number) => void;
 }
 
 /** The choice of label stock, and of the first free label on it. */
-export function SheetOptions({ batch, onChange }: SheetOptionsProps) {
-  const { sheet, offset } = batch;
+export function SheetOptions({ batch, onSheetChange, onStartChange }: SheetOptionsProps) {
+  const { sheet } = batch;
   const isRoll = getLabelsPerSheet(sheet) === 1;
   return (
     <>
@@ -26,7 +29,7 @@ export function SheetOptions({ batch, onChange }: SheetOptionsProps) {
         label="Label sheet"
         options={SHEET_OPTIONS}
         value={sheet}
-        onChange={(newSheet) => onChange({ sheet: newSheet, startIndex: 0, offset })}
+        onChange={onSheetChange}
       />
       <View>
         <Text variant="subheading">{LABEL_SHEETS[sheet].description}</Text>
@@ -38,10 +41,7 @@ export function SheetOptions({ batch, onChange }: SheetOptionsProps) {
       {isRoll ? (
         <LabelSample tool={batch.tools?.[0]} />
       ) : (
-        <SheetPreview
-          batch={batch}
-          onStartChange={(startIndex) => onChange({ sheet, startIndex, offset })}
-        />
+        <SheetPreview batch={batch} onStartChange={onStartChange} />
       )}
     </>
   );
