@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { openToolList } from '@/components/tools/open-tool-list';
 import { SpringPressable } from '@/components/ui/spring-pressable';
+import { StackedBar } from '@/components/ui/stacked-bar';
 import { Text } from '@/components/ui/text';
 import { FIXED_COLORS, RADIUS, SIZE, SPACING } from '@/constants/theme';
 import { useCompactLayout } from '@/hooks/use-compact-layout';
@@ -17,6 +18,7 @@ const SEGMENTS = [
 
 /** The share of tools in each status. Each entry of the legend opens its list. */
 export function AvailabilityCard({ counts }: { counts: ToolCounts }) {
+  const segments = SEGMENTS.map((segment) => ({ ...segment, count: counts[segment.status] }));
   return (
     <LinearGradient
       colors={[FIXED_COLORS.brand, FIXED_COLORS.brandDarkest]}
@@ -32,17 +34,10 @@ export function AvailabilityCard({ counts }: { counts: ToolCounts }) {
           of {formatCount(counts.active, 'tool')} available
         </Text>
       </View>
-      <View style={styles.bar}>
-        {SEGMENTS.filter(({ status }) => counts[status] > 0).map(({ status, color }) => (
-          <View
-            key={status}
-            style={[styles.segment, { flexGrow: counts[status], backgroundColor: color }]}
-          />
-        ))}
-      </View>
+      <StackedBar segments={segments} />
       <View style={styles.legend}>
-        {SEGMENTS.map((segment) => (
-          <LegendEntry key={segment.status} {...segment} count={counts[segment.status]} />
+        {segments.map((segment) => (
+          <LegendEntry key={segment.status} {...segment} />
         ))}
       </View>
     </LinearGradient>
@@ -60,7 +55,7 @@ function LegendEntry({ status, label, color, count }: LegendEntryProps) {
       style={isCompact ? styles.stackedEntry : styles.entry}
     >
       <View style={styles.count}>
-        <View style={[styles.segment, { backgroundColor: color }]} />
+        <View style={[styles.swatch, { backgroundColor: color }]} />
         <Text variant="captionStrong" color="white">
           {formatNumber(count)}
         </Text>
@@ -84,9 +79,9 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'baseline',
     columnGap: SPACING.sm,
+    marginBottom: SPACING.md,
   },
-  bar: { flexDirection: 'row', gap: 3, marginTop: SPACING.md },
-  segment: { width: 10, height: 10, borderRadius: RADIUS.round },
+  swatch: { width: 10, height: 10, borderRadius: RADIUS.round },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -2,8 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ImportReport } from '@/api/generated';
 import { Card } from '@/components/ui/card';
+import { StackedBar } from '@/components/ui/stacked-bar';
 import { Text } from '@/components/ui/text';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import { useCompactLayout } from '@/hooks/use-compact-layout';
 import { useTheme } from '@/hooks/use-theme';
 import { formatNumber } from '@/lib/text';
@@ -40,16 +41,9 @@ export function ImportCounts({ report }: { report: ImportReport }) {
           </View>
         ))}
       </View>
-      <View style={styles.bar}>
-        {outcomes
-          .filter(({ count }) => count > 0)
-          .map(({ count, tone }) => (
-            <View
-              key={tone}
-              style={[styles.segment, { flex: count, backgroundColor: theme.foreground[tone] }]}
-            />
-          ))}
-      </View>
+      <StackedBar
+        segments={outcomes.map(({ count, tone }) => ({ count, color: theme.foreground[tone] }))}
+      />
     </Card>
   );
 }
@@ -58,6 +52,4 @@ const styles = StyleSheet.create({
   counts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
   count: { flexGrow: 1, paddingRight: SPACING.sm },
   compactCount: { minWidth: '50%' },
-  bar: { flexDirection: 'row', gap: 3, height: SPACING.sm },
-  segment: { minWidth: SPACING.sm, borderRadius: RADIUS.round },
 });

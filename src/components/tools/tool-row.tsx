@@ -24,14 +24,21 @@ export function ToolStatusRow({ tool, ...rowProps }: ToolStatusRowProps) {
   );
 }
 
-export function ToolRow({ tool, onSelect }: { tool: Tool; onSelect: (tool: Tool) => void }) {
+interface ToolRowProps {
+  tool: Tool;
+  /** Follows the tag. The default is the holder, or else the location. */
+  detail?: string | null;
+  onSelect: (tool: Tool) => void;
+}
+
+export function ToolRow({ tool, detail, onSelect }: ToolRowProps) {
   const now = useNow();
   return (
     <ToolStatusRow
       tool={tool}
       leading={<ToolTile tool={tool} tone={getToolAppearance(tool, now).tone} />}
       title={tool.name}
-      subtitle={joinDetails(tool.asset_tag, tool.holder_name ?? tool.location)}
+      subtitle={joinDetails(tool.asset_tag, detail ?? tool.holder_name ?? tool.location)}
       onPress={() => onSelect(tool)}
     />
   );

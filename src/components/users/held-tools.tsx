@@ -1,13 +1,11 @@
 import { openTool } from '@/components/tools/open-tool';
-import { ToolStatusRow } from '@/components/tools/tool-row';
-import { ToolTile } from '@/components/tools/tool-tile';
+import { ToolRow } from '@/components/tools/tool-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
 import { useNow } from '@/hooks/use-now';
 import { useTools } from '@/hooks/use-tools';
 import { formatDay } from '@/lib/dates';
-import { formatCount, joinDetails } from '@/lib/text';
-import { getToolAppearance } from '@/lib/tool-display';
+import { formatCount } from '@/lib/text';
 
 /** The tools that a user holds. Renders nothing if there are none. */
 export function HeldTools({ userId }: { userId: string }) {
@@ -18,16 +16,11 @@ export function HeldTools({ userId }: { userId: string }) {
     <Section title={`Holds ${formatCount(tools.length, 'tool')}`}>
       <RowGroup>
         {tools.map((tool) => (
-          <ToolStatusRow
+          <ToolRow
             key={tool.id}
             tool={tool}
-            leading={<ToolTile tool={tool} tone={getToolAppearance(tool, now).tone} />}
-            title={tool.name}
-            subtitle={joinDetails(
-              tool.asset_tag,
-              tool.checked_out_at && `since ${formatDay(tool.checked_out_at, now)}`,
-            )}
-            onPress={() => openTool(tool)}
+            detail={tool.checked_out_at && `since ${formatDay(tool.checked_out_at, now)}`}
+            onSelect={openTool}
           />
         ))}
       </RowGroup>
