@@ -97,7 +97,9 @@ export function ExportSheet({ resource, filter = {}, onClose }: ExportSheetProps
           tone="amber"
           icon="information-circle"
           title="Too large for an Excel file"
-          message="Export it as CSV, or filter Activity first."
+          message={
+            resource === 'events' ? 'Export it as CSV, or filter Activity first.' : undefined
+          }
         />
       )}
       <ChoiceGroup

@@ -73,7 +73,8 @@ export function InviteResults({ results, onCorrect }: InviteResultsProps) {
 
 function ResultSummary({ sentCount, totalCount }: { sentCount: number; totalCount: number }) {
   const isComplete = sentCount === totalCount;
-  const title = `${isComplete ? sentCount : `${sentCount} of ${totalCount}`} invites sent`;
+  const totalText = formatCount(totalCount, 'invite');
+  const title = isComplete ? `${totalText} sent` : `${sentCount} of ${totalText} sent`;
   useAnnouncement(title);
   return (
     <View style={styles.summary}>

@@ -11,6 +11,7 @@ import { RowGroup } from '@/components/ui/row-group';
 import { Text } from '@/components/ui/text';
 import { IconTile } from '@/components/ui/tile';
 import { showToast } from '@/components/ui/toast';
+import { triggerErrorHaptic } from '@/device/haptics';
 import { useCheckInAndDeactivate } from '@/hooks/use-users';
 import { formatCount, joinDetails } from '@/lib/text';
 
@@ -23,23 +24,23 @@ interface HeldToolsSheetProps {
 /** Refuses to deactivate a holder of `tools`, and offers to check them all in first. */
 export function HeldToolsSheet({ user, tools, onClose }: HeldToolsSheetProps) {
   const { mutateAsync, isPending, error } = useCheckInAndDeactivate(user.id);
-  const [isBackById, setIsBackById] = useState<Record<string, boolean>>({});
-  const returnedIds = tools.map((tool) => tool.id).filter((id) => isBackById[id]);
-  const missingCount = tools.length - returnedIds.length;
+  const [isReturnedById, setIsReturnedById] = useState<Record<string, boolean>>({});
+  const returnedIds = tools.map((tool) => tool.id).filter((id) => isReturnedById[id]);
 
-  // The last check-in unmounts this sheet, and `mutate` runs no callback after an unmount.
-  async function deactivateUser() {
-    const note = `Checked in when ${user.display_name} was deactivated`;
+  function closeWithToast() {
+    const missingCount = tools.length - returnedIds.length;
     const message = joinDetails(
       `${formatCount(tools.length, 'tool')} checked in`,
       missingCount > 0 && `${missingCount} marked missing`,
     );
-    const [result] = await Promise.allSettled([
-      mutateAsync({ note, returned_tool_ids: returnedIds }),
-    ]);
-    if (result.status === 'rejected') return;
     onClose();
     showToast({ kind: 'success', title: `${user.display_name} deactivated`, message });
+  }
+
+  // The last check-in unmounts this sheet, and `mutate` runs no callback after an unmount.
+  function deactivateUser() {
+    const note = `Checked in when ${user.display_name} was deactivated`;
+    mutateAsync({ note, returned_tool_ids: returnedIds }).then(closeWithToast, triggerErrorHaptic);
   }
 
   return (
@@ -64,25 +65,37 @@ export function HeldToolsSheet({ user, tools, onClose }: HeldToolsSheetProps) {
         To deactivate them, check everything in as admin. Tick what you have back.
       </Text>
       <RowGroup>
-        {tools.map((tool) => {
-          const isBack = isBackById[tool.id] ?? false;
-          const tone = isBack ? 'green' : 'red';
-          return (
-            <CheckboxRow
-              key={tool.id}
-              leading={<ToolTile tool={tool} tone={tone} />}
-              title={tool.name}
-              subtitle={joinDetails(
-                tool.asset_tag,
-                isBack ? "it's back" : 'will be marked missing',
-              )}
-              subtitleTone={tone}
-              isChecked={isBack}
-              onChange={(isChecked) => setIsBackById({ ...isBackById, [tool.id]: isChecked })}
-            />
-          );
-        })}
+        {tools.map((tool) => (
+          <HeldToolRow
+            key={tool.id}
+            tool={tool}
+            isReturned={isReturnedById[tool.id] ?? false}
+            onChange={(isReturned) =>
+              setIsReturnedById({ ...isReturnedById, [tool.id]: isReturned })
+            }
+          />
+        ))}
       </RowGroup>
     </OverlaySheet>
+  );
+}
+
+interface HeldToolRowProps {
+  tool: Tool;
+  isReturned: boolean;
+  onChange: (isReturned: boolean) => void;
+}
+
+function HeldToolRow({ tool, isReturned, onChange }: HeldToolRowProps) {
+  const tone = isReturned ? 'green' : 'red';
+  return (
+    <CheckboxRow
+      leading={<ToolTile tool={tool} tone={tone} />}
+      title={tool.name}
+      subtitle={joinDetails(tool.asset_tag, isReturned ? "it's back" : 'will be marked missing')}
+      subtitleTone={tone}
+      isChecked={isReturned}
+      onChange={onChange}
+    />
   );
 }
