@@ -1,7 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Tool } from '@/api/generated';
 
+import { deliverServerChanges, scanLabel } from '../support/field-steps';
 import { advanceTime, createTestApp, pressButton, type TestApp } from '../support/render-app';
 
 const ROUTE = 'PATCH /tools/{tool_id}';
@@ -19,38 +20,33 @@ beforeEach(async () => {
   await app.renderApp(admin, '/admin/bind-labels');
 });
 
-async function scanLabel(value: string) {
-  await app.services.camera.scanCode(value);
-  await advanceTime(100);
-}
-
 function getQrValue(tool: Tool) {
   return app.database.tools.get(tool.id)?.qr_value;
 }
 
 it('binds each scan to the next unlabelled tool', async () => {
-  await scanLabel('A');
-  await scanLabel('B');
+  await scanLabel(app, 'A');
+  await scanLabel(app, 'B');
 
   expect([drill, ladder].map(getQrValue)).toEqual(['A', 'B']);
   expect(screen.getByText('Every tool has a label')).toBeOnTheScreen();
 });
 
 it('ignores the last label when it comes back into view', async () => {
-  await scanLabel('A');
+  await scanLabel(app, 'A');
   await advanceTime(10_000);
 
-  await scanLabel('A');
+  await scanLabel(app, 'A');
 
   expect(app.fakeApi.listRequests(ROUTE)).toHaveLength(1);
 });
 
 it('returns to a skipped tool at the end', async () => {
   await pressButton('Skip');
-  await scanLabel('A');
+  await scanLabel(app, 'A');
 
   await pressButton('Go back to skipped');
-  await scanLabel('B');
+  await scanLabel(app, 'B');
 
   expect([drill, ladder].map(getQrValue)).toEqual(['B', 'A']);
 });
@@ -59,13 +55,13 @@ it('binds the tool that was chosen out of order', async () => {
   await pressButton('Other tool');
   await pressButton('Step Ladder');
 
-  await scanLabel('A');
+  await scanLabel(app, 'A');
 
   expect([drill, ladder].map(getQrValue)).toEqual([null, 'A']);
 });
 
 it('removes the last label and shows its tool again on Undo', async () => {
-  await scanLabel('A');
+  await scanLabel(app, 'A');
 
   await pressButton('Undo');
 
@@ -74,7 +70,7 @@ it('removes the last label and shows its tool again on Undo', async () => {
 });
 
 it("stays on the tool when the user declines to move another tool's label", async () => {
-  await scanLabel('TAKEN');
+  await scanLabel(app, 'TAKEN');
 
   await pressButton('Cancel');
 
@@ -84,17 +80,16 @@ it("stays on the tool when the user declines to move another tool's label", asyn
 
 it('keeps the tool on screen when another admin adds one that sorts first', async () => {
   app.database.addTool({ name: 'Angle Grinder', qr_value: null });
-  act(() => app.fakeApi.announceChange());
-  await advanceTime(2000);
+  await deliverServerChanges(app);
 
-  await scanLabel('A');
+  await scanLabel(app, 'A');
 
   expect(getQrValue(drill)).toBe('A');
 });
 
 it('saves a failed scan on Try again', async () => {
   await app.setOnline(false);
-  await scanLabel('A');
+  await scanLabel(app, 'A');
   await app.setOnline(true);
 
   await pressButton('Try again');

@@ -2,13 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import type { CurrentUser, Tool } from '@/api/generated';
 
-import {
-  advanceTime,
-  createTestApp,
-  fillField,
-  pressButton,
-  type TestApp,
-} from '../support/render-app';
+import { addPhoto, deliverServerChanges } from '../support/field-steps';
+import { createTestApp, fillField, pressButton, type TestApp } from '../support/render-app';
 
 let app: TestApp;
 let admin: CurrentUser;
@@ -36,8 +31,7 @@ function listSentBodies() {
 
 async function editAsAnotherAdmin(fields: Partial<Tool>) {
   app.database.saveTool({ ...drill, ...fields });
-  app.fakeApi.announceChange();
-  await advanceTime(2000);
+  await deliverServerChanges(app);
 }
 
 it('sends only the changed fields', async () => {
@@ -93,8 +87,7 @@ it('removes the photo', async () => {
 it('replaces the photo', async () => {
   await openForm();
   await pressButton('Remove photo 1');
-  await pressButton('Add photo');
-  await pressButton('Take photo');
+  await addPhoto();
 
   await pressButton('Save changes');
 

@@ -60,13 +60,18 @@ async function setSwitch(name: string, value: boolean) {
   await advanceTime(100);
 }
 
-it('shows the suggested column with sample values, and the unused columns', async () => {
+it('shows the suggested column with sample values', async () => {
   await pressButton('Choose a file');
 
   expect(await screen.findByRole('button', { name: 'Name' })).toHaveTextContent(
     /From “Item”Drill · Saw/,
   );
-  expect(screen.getByText('Kept in')).toBeOnTheScreen();
+});
+
+it('lists the columns that will not be imported', async () => {
+  await pressButton('Choose a file');
+
+  expect(await screen.findByText('Kept in')).toBeOnTheScreen();
 });
 
 it('sends only a dry run before the confirmation', async () => {

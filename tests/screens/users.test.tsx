@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import type { CurrentUser } from '@/api/generated';
 
 import { Refusal } from '../../dev/fake-api/refusal';
+import { checkOutOnServer } from '../support/field-steps';
 import {
   advanceTime,
   createTestApp,
@@ -25,14 +26,7 @@ beforeEach(() => {
 });
 
 function checkOutToLuis(name: string) {
-  const { id } = app.database.addTool({ name });
-  app.fakeApi.applyAction({
-    kind: 'check_out',
-    toolId: id,
-    user: luis,
-    payload: { condition: 'good' },
-  });
-  return id;
+  return checkOutOnServer(app, app.database.addTool({ name }), luis);
 }
 
 describe('the list', () => {
@@ -145,7 +139,7 @@ describe('deactivation', () => {
   });
 
   it('reports only the ticked tools as returned', async () => {
-    const sawId = checkOutToLuis('Jigsaw');
+    const saw = checkOutToLuis('Jigsaw');
     checkOutToLuis('Laser Level');
     app.fakeApi.overrideRoute(CHECK_IN_ROUTE, { status: 200, body: { ...luis, active: false } });
     await openUserPage();
@@ -155,7 +149,7 @@ describe('deactivation', () => {
     await pressButton('Check in and deactivate');
 
     expect(app.fakeApi.listRequests(CHECK_IN_ROUTE)).toMatchObject([
-      { body: { returned_tool_ids: [sawId] } },
+      { body: { returned_tool_ids: [saw.id] } },
     ]);
   });
 
