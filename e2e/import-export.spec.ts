@@ -1,7 +1,13 @@
 import { readFile } from 'node:fs/promises';
 
 import { confirmCheckOut } from './support/field-steps';
-import { chooseFile, receiveFile, renderFirstLabel } from './support/file-steps';
+import {
+  buildToolCsv,
+  chooseFile,
+  receiveFile,
+  renderFirstLabel,
+  throttleUploads,
+} from './support/file-steps';
 import { expect, test } from './support/fixtures';
 
 const TOOL_LIST = 'Tool list\n\nItem;Tool #;Site\nImpact Drill;00120;München\nStep Ladder;;Yard\n';
@@ -42,6 +48,31 @@ test('a changed mapping decides what is imported', async ({ organisation, openPh
   await page.getByRole('button', { name: 'View tools' }).click();
 
   await expect(page.getByRole('button', { name: 'Impact Drill' })).toContainText('D-01');
+});
+
+test('a slow upload shows its progress', async ({ organisation, openPhone }) => {
+  const { page } = await openPhone(organisation.admin, { path: '/admin/import' });
+  await throttleUploads(page, 20_000);
+
+  await chooseFile(page, 'tools.csv', buildToolCsv(20_000));
+
+  await expect(page.getByRole('progressbar', { name: /^Uploading… [1-9]\d?%/ })).toBeVisible();
+});
+
+test('a large import mounts only the visible rows of the tool list', async ({
+  organisation,
+  openPhone,
+}) => {
+  const { page } = await openPhone(organisation.admin);
+  await page.getByRole('button', { name: 'Import a spreadsheet' }).click();
+  await chooseFile(page, 'tools.csv', buildToolCsv(1200));
+  await page.getByRole('button', { name: 'Continue' }).click();
+
+  await page.getByRole('button', { name: 'Import 1,200 tools' }).click();
+
+  await expect(page.getByRole('heading', { name: '1,200 tools imported' })).toBeVisible();
+  await expect(page.getByText('All 1,200')).toBeAttached();
+  expect(await page.getByText('Clamp').count()).toBeLessThan(100);
 });
 
 test('an exported workbook restores a tool that was edited since', async ({

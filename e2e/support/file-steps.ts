@@ -12,6 +12,22 @@ page = pypdfium2.PdfDocument(sys.argv[1])[0]
 page.render(scale=200 / 72, crop=(13.5, 684, 409.5, 36)).to_pil().save(sys.stdout.buffer, "PNG")
 `;
 
+export function buildToolCsv(rowCount: number): string {
+  const rows = Array.from({ length: rowCount }, (_row, index) => `Clamp,C-${index + 1},Hand tools`);
+  return ['Name,Tag,Category', ...rows].join('\n');
+}
+
+export async function throttleUploads(page: Page, bytesPerSecond: number): Promise<void> {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Network.enable');
+  await devTools.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: 0,
+    downloadThroughput: -1,
+    uploadThroughput: bytesPerSecond,
+  });
+}
+
 /** On the first step of an import. */
 export async function chooseFile(
   page: Page,
