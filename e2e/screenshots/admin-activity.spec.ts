@@ -1,4 +1,6 @@
+import { LONGEST_TOOL_FIELDS } from '../support/longest-text';
 import { expect, test } from '../support/screenshot-fixtures';
+import { getServerUrl } from '../support/server';
 
 test('activity', async ({ demo, openPhone, captureScreen }) => {
   const { page } = await openPhone(demo.admin, { path: '/admin/activity' });
@@ -23,4 +25,39 @@ test('activity, filtered', async ({ demo, openPhone, captureScreen }) => {
   await page.getByRole('button', { name: 'Yesterday', exact: true }).click();
   await expect(page.getByText('No matching activity')).toBeVisible();
   await captureScreen('activity-no-matches');
+});
+
+test('activity, empty, then the longest text offline', async ({
+  organisation: { admin },
+  openPhone,
+  captureScreen,
+}) => {
+  const phone = await openPhone(admin, { path: '/admin/activity' });
+  await expect(phone.page.getByText('No history yet')).toBeVisible();
+  await captureScreen('activity-empty');
+
+  const tool = await admin.checkOut(await admin.createTool(LONGEST_TOOL_FIELDS));
+  await admin.checkIn(tool, { note: 'Left it on charge by the side door. '.repeat(13) });
+  await expect(phone.page.getByText(/^Left it on charge/)).toBeVisible();
+  await phone.goOffline();
+  await captureScreen('activity-long-text-offline');
+});
+
+test('activity, loading', async ({ demo, openPhone, captureScreen }) => {
+  await openPhone(demo.admin, {
+    path: '/admin/activity',
+    beforeStart: (page) => page.route(`${getServerUrl()}/events*`, () => undefined),
+  });
+  await captureScreen('activity-loading');
+});
+
+test('activity, server error', async ({ demo, openPhone, captureScreen }) => {
+  const json = { code: 'internal_error', message: '' };
+  const { page } = await openPhone(demo.admin, {
+    path: '/admin/activity',
+    beforeStart: (page) =>
+      page.route(`${getServerUrl()}/events*`, (route) => route.fulfill({ status: 500, json })),
+  });
+  await expect(page.getByText("Couldn't load the history")).toBeVisible();
+  await captureScreen('activity-error');
 });

@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+
+import { scrollToEnd } from '../support/screen-capture';
 import { expect, test } from '../support/screenshot-fixtures';
 
 test('tool form, new tool', async ({ demo, openPhone, captureScreen }) => {
@@ -27,11 +30,20 @@ test('tool form, new tool', async ({ demo, openPhone, captureScreen }) => {
 });
 
 test('tool form, existing tool', async ({ demo, openPhone, captureScreen }) => {
-  const tool = await demo.admin.findTool('D-03');
-  const { page } = await openPhone(demo.admin, { path: `/admin/tools/${tool.id}` });
+  const { page } = await openPhone(demo.admin, { path: '/admin/tools' });
+  await page.getByRole('searchbox').fill('d-0');
+  await captureScreen('manage-tools');
+
+  await page.getByRole('button', { name: /D-03/ }).click();
   await expect(page.getByLabel('Asset tag')).toHaveValue('D-03');
   await captureScreen('tool-form-edit');
 
-  await page.getByRole('button', { name: 'Retire this tool' }).scrollIntoViewIfNeeded();
+  await scrollToEnd(page.getByRole('button', { name: 'Retire this tool' }));
   await captureScreen('tool-form-edit-end');
+});
+
+test('tool form, not found', async ({ demo, openPhone, captureScreen }) => {
+  const { page } = await openPhone(demo.admin, { path: `/admin/tools/${randomUUID()}` });
+  await expect(page.getByText("Can't find this tool")).toBeVisible();
+  await captureScreen('tool-form-not-found');
 });

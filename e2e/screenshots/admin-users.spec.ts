@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { scrollToEnd } from '../support/screen-capture';
 import { expect, test } from '../support/screenshot-fixtures';
 import { createEmail, getServerUrl } from '../support/server';
 
@@ -12,6 +13,7 @@ test('users', async ({ demo, openPhone, captureScreen }) => {
   await captureScreen('users');
 
   await page.getByRole('button', { name: /^Owen/ }).scrollIntoViewIfNeeded();
+  await scrollToEnd(page.getByRole('button', { name: /^Owen/ }));
   await captureScreen('users-end');
 
   await page
@@ -34,6 +36,15 @@ test('users, loading', async ({ demo, openPhone, captureScreen }) => {
     },
   });
   await captureScreen('users-loading');
+});
+
+test('users, offline without data', async ({ demo, openPhone, captureScreen }) => {
+  const { page } = await openPhone(demo.admin, {
+    path: '/admin/users',
+    beforeStart: (page) => page.route(`${getServerUrl()}/**`, (route) => route.abort()),
+  });
+  await expect(page.getByText('Connect to the internet to load the users.')).toBeVisible();
+  await captureScreen('users-no-data');
 });
 
 test('user who holds tools', async ({ demo, openPhone, captureScreen }) => {

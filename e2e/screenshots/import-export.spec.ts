@@ -1,4 +1,5 @@
 import { chooseFile } from '../support/file-steps';
+import { scrollToEnd } from '../support/screen-capture';
 import { expect, test } from '../support/screenshot-fixtures';
 
 const TOOL_LIST = [
@@ -22,7 +23,7 @@ test('import steps', async ({ organisation, openPhone, captureScreen }) => {
   await chooseFile(page, 'Tool list 2027.csv', TOOL_LIST);
   await expect(page.getByText('5 of 8 columns matched')).toBeVisible();
   await captureScreen('import-columns');
-  await page.getByText('Supplier').scrollIntoViewIfNeeded();
+  await scrollToEnd(page.getByText('Supplier'));
   await captureScreen('import-columns-unused');
 
   await page.getByRole('button', { name: /^Asset tag/ }).click();

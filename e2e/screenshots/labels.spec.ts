@@ -1,8 +1,6 @@
 import { receiveFile } from '../support/file-steps';
+import { LONGEST_TOOL_FIELDS } from '../support/longest-text';
 import { expect, test } from '../support/screenshot-fixtures';
-
-const LONGEST_NAME = 'Cordless High-Torque Impact Wrench with Friction Ring, 18 V.';
-const LONGEST_TAG = 'NORTHSIDE-ELECTRIC-POWER-TOOLS-2027-0001';
 
 test('printing labels', async ({ demo, openPhone, captureScreen }) => {
   const { page } = await openPhone(demo.admin, { path: '/admin/labels' });
@@ -38,7 +36,7 @@ test('blank labels', async ({ demo, openPhone, captureScreen }) => {
 });
 
 test('one label while offline', async ({ organisation, openPhone, captureScreen }) => {
-  const tool = await organisation.admin.createTool({ name: LONGEST_NAME, asset_tag: LONGEST_TAG });
+  const tool = await organisation.admin.createTool(LONGEST_TOOL_FIELDS);
   const phone = await openPhone(organisation.admin, { path: `/admin/labels?toolId=${tool.id}` });
   await phone.page.getByRole('radio', { name: 'Roll' }).click();
   await phone.goOffline();
@@ -56,7 +54,7 @@ test('binding labels', async ({ organisation, openPhone, captureScreen }) => {
     location: 'Shelf A3',
     qr_value: null,
   });
-  await admin.createTool({ name: LONGEST_NAME, asset_tag: LONGEST_TAG, qr_value: null });
+  await admin.createTool({ ...LONGEST_TOOL_FIELDS, qr_value: null });
   const phone = await openPhone(admin, { path: '/admin/bind-labels' });
   const { page } = phone;
   await phone.showLabel('BOUGHT-001');

@@ -1,3 +1,4 @@
+import { LONGEST_TOOL_FIELDS } from '../support/longest-text';
 import { expect, test } from '../support/screenshot-fixtures';
 
 const TOOL_LIST_URL = /\/tools\?/;
@@ -15,6 +16,9 @@ test('tools: list, filter, search and offline', async ({ demo, openPhone, captur
   await page.getByRole('searchbox').fill('theodolite');
   await expect(page.getByText('No matching tools')).toBeVisible();
   await captureScreen('tools-no-matches');
+
+  await page.getByRole('searchbox').fill('saw');
+  await captureScreen('tools-other-matches');
 });
 
 test('tools: empty, then the longest text', async ({ organisation, openPhone, captureScreen }) => {
@@ -22,13 +26,12 @@ test('tools: empty, then the longest text', async ({ organisation, openPhone, ca
   await expect(page.getByText('No tools yet — add one')).toBeVisible();
   await captureScreen('tools-empty');
 
-  const tool = await organisation.admin.createTool({
-    name: 'Cordless Brushless Rotary Hammer with Dust Extraction System',
-    asset_tag: 'WAREHOUSE-NORTH-POWER-TOOLS-000000001234',
-    location: 'North warehouse, mezzanine level, aisle 14, locked cage behind the loading dock',
-  });
+  const tool = await organisation.admin.createTool(LONGEST_TOOL_FIELDS);
   await expect(page.getByText(tool.name)).toBeVisible();
   await captureScreen('tools-long-text');
+
+  await page.getByRole('radio', { name: 'Checked out 0' }).click();
+  await captureScreen('tools-empty-filter');
 });
 
 test('tools: loading', async ({ demo, openPhone, captureScreen }) => {

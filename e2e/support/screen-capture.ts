@@ -2,7 +2,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import AxeBuilder from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../build/screenshots');
 
@@ -62,6 +62,13 @@ async function writeOverview(page: Page, name: string, images: Buffer[]): Promis
       background: #8593A8; zoom: ${1 / pixelRatio}">${tags.join('')}</main>`);
   await overview.locator('main').screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`) });
   await overview.close();
+}
+
+/** Scrolls on the small phone, so that `lastElement` is in view in every variant. */
+export async function scrollToEnd(lastElement: Locator): Promise<void> {
+  await lastElement.page().setViewportSize(SMALL_PHONE.viewport);
+  await takeStableScreenshot(lastElement.page());
+  await lastElement.evaluate((element) => element.scrollIntoView());
 }
 
 /** Writes `<name>/<theme>-<width>.png` for each variant, and all four side by side in `<name>.png`. */
