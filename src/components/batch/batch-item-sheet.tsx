@@ -54,7 +54,7 @@ export function BatchItemSheet({ batch, item, onClose }: BatchItemSheetProps) {
         </ButtonRow>
       }
     >
-      <OpenTickets toolId={tool.id} hasLinks={false} />
+      <OpenTickets toolId={tool.id} isInForm />
       <ConditionChoice value={condition} onChange={selectCondition} />
     </OverlaySheet>
   );

@@ -10,7 +10,7 @@ import { PhotoField, type PhotoFieldProps } from '@/components/camera/photo-fiel
 
 interface FormPhotoFieldProps<Values extends FieldValues> extends Pick<
   PhotoFieldProps,
-  'label' | 'labelStyle' | 'hint'
+  'label' | 'hint'
 > {
   control: Control<Values>;
   name: FieldPathByValue<Values, string[]>;

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { PhotoCamera } from '@/components/camera/photo-camera';
+import { Field } from '@/components/forms/field';
 import { FieldError } from '@/components/forms/field-error';
 import { PhotoThumbnail, type Photo } from '@/components/photos/photo-thumbnail';
 import { Icon } from '@/components/ui/icon';
@@ -16,15 +17,8 @@ import { joinDetails } from '@/lib/text';
 /** Three tiles fit side by side on a 320-point screen. */
 const TILE_SIZE = 90;
 
-const LABEL_STYLES = {
-  section: { variant: 'overline', color: 'secondary', role: 'heading' },
-  field: { variant: 'captionStrong' },
-} as const;
-
 export interface PhotoFieldProps {
   label: string;
-  /** `field` matches the labels of text fields, for a form that has no sections. */
-  labelStyle?: keyof typeof LABEL_STYLES;
   /** The instruction that the camera shows. */
   hint: string;
   photos: readonly Photo[];
@@ -37,7 +31,6 @@ export interface PhotoFieldProps {
 /** A form's photos as tiles. The last tile opens the camera over the current route. */
 export function PhotoField({
   label,
-  labelStyle = 'section',
   hint,
   photos,
   onAdd,
@@ -60,8 +53,7 @@ export function PhotoField({
   }
 
   return (
-    <View style={styles.field}>
-      <Text {...LABEL_STYLES[labelStyle]}>{joinDetails(label, countText)}</Text>
+    <Field isLabelAccessible label={joinDetails(label, countText)}>
       <View style={styles.tiles}>
         {photos.map((photo, index) => (
           <View key={`${index}/${photo.source.uri}`}>
@@ -77,7 +69,7 @@ export function PhotoField({
           <PhotoCamera hint={hint} onCapture={addPhoto} onClose={closeCamera} />
         </Overlay>
       )}
-    </View>
+    </Field>
   );
 }
 
@@ -106,7 +98,6 @@ function AddTile({ isInvalid, onPress }: { isInvalid: boolean; onPress: () => vo
 }
 
 const styles = StyleSheet.create({
-  field: { gap: SPACING.sm, paddingTop: SPACING.xs },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   addTile: {
     minWidth: TILE_SIZE,

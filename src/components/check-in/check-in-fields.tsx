@@ -3,9 +3,9 @@ import { useController } from 'react-hook-form';
 import { FormPhotoField } from '@/components/camera/form-photo-field';
 import type { CheckInDraft } from '@/components/check-in/use-check-in-draft';
 import { ChoiceGroup, type Choice } from '@/components/forms/choice-group';
+import { Field } from '@/components/forms/field';
 import { NoteField } from '@/components/forms/note-field';
 import { ConditionChoice } from '@/components/tools/condition-choice';
-import { Section } from '@/components/ui/section';
 import type { CheckInValues } from '@/lib/field-forms';
 
 export const RETURN_PHOTO_HINT = 'Fit the whole tool in the photo';
@@ -47,14 +47,14 @@ export function CheckInFields({ draft }: { draft: CheckInDraft }) {
           error={condition.fieldState.error?.message}
         />
       ) : (
-        <Section title="Where is it?">
+        <Field label="Where is it?">
           <ChoiceGroup
             label="Where is it?"
             choices={PRESENCE_CHOICES}
             value={presence.field.value}
             onChange={presence.field.onChange}
           />
-        </Section>
+        </Field>
       )}
       <NoteField
         control={control}

@@ -93,7 +93,7 @@ export function CheckOutSheet({ tool: cachedTool, onReportProblem }: CheckOutShe
       }
     >
       {isAdmin && <HolderField holder={holder} onHolderChange={setHolder} />}
-      <OpenTickets toolId={tool.id} hasLinks={false} />
+      <OpenTickets toolId={tool.id} isInForm />
       <ConditionChoice
         value={condition.field.value}
         onChange={condition.field.onChange}

@@ -1,5 +1,4 @@
-import { StyleSheet, View } from 'react-native';
-
+import { Field } from '@/components/forms/field';
 import { FieldError } from '@/components/forms/field-error';
 import { TextBox, type TextBoxProps } from '@/components/forms/text-box';
 import { Text } from '@/components/ui/text';
@@ -16,18 +15,9 @@ export interface TextFieldProps extends Omit<TextBoxProps, 'isInvalid'> {
 /** A text input with its label above, and its hint or error below. */
 export function TextField({ hint, error, ...boxProps }: TextFieldProps) {
   const { label, value, maxLength = Infinity } = boxProps;
+  const isNearLimit = value.length >= maxLength * COUNTER_THRESHOLD;
   return (
-    <View style={styles.field}>
-      <View style={styles.labelLine}>
-        <Text aria-hidden variant="captionStrong">
-          {label}
-        </Text>
-        {value.length >= maxLength * COUNTER_THRESHOLD && (
-          <Text variant="caption" color="muted">
-            {value.length}/{maxLength}
-          </Text>
-        )}
-      </View>
+    <Field label={label} detail={isNearLimit ? `${value.length}/${maxLength}` : undefined}>
       <TextBox isInvalid={Boolean(error)} accessibilityHint={error ?? hint} {...boxProps} />
       <FieldError message={error} />
       {hint && !error ? (
@@ -35,11 +25,6 @@ export function TextField({ hint, error, ...boxProps }: TextFieldProps) {
           {hint}
         </Text>
       ) : null}
-    </View>
+    </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { gap: 6 },
-  labelLine: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
-});

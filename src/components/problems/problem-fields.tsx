@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Severity } from '@/api/generated';
 import { FormPhotoField } from '@/components/camera/form-photo-field';
+import { Field } from '@/components/forms/field';
 import { FormTextField } from '@/components/forms/form-text-field';
 import { SegmentedControl } from '@/components/forms/segmented-control';
 import { SuggestionPills } from '@/components/forms/suggestion-pills';
@@ -52,7 +53,7 @@ export function ProblemFields({ toolId, control }: ProblemFieldsProps) {
   const { field: severity } = useController({ control, name: 'severity' });
   return (
     <>
-      <OpenTickets toolId={toolId} hasLinks={false} />
+      <OpenTickets toolId={toolId} isInForm />
       <View style={styles.field}>
         <FormTextField
           control={control}
@@ -68,10 +69,7 @@ export function ProblemFields({ toolId, control }: ProblemFieldsProps) {
           onSelect={title.onChange}
         />
       </View>
-      <View style={styles.field}>
-        <Text aria-hidden variant="captionStrong">
-          Severity
-        </Text>
+      <Field label="Severity">
         <SegmentedControl
           label="Severity"
           options={SEVERITY_OPTIONS}
@@ -81,7 +79,7 @@ export function ProblemFields({ toolId, control }: ProblemFieldsProps) {
         <Text variant="caption" color="muted">
           {SEVERITY_HINTS[severity.value]}
         </Text>
-      </View>
+      </Field>
       <FormTextField
         control={control}
         name="description"
@@ -94,7 +92,6 @@ export function ProblemFields({ toolId, control }: ProblemFieldsProps) {
         control={control}
         name="photoUris"
         label="Photos (optional)"
-        labelStyle="field"
         hint="Get close to the problem"
       />
     </>

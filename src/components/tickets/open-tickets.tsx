@@ -15,32 +15,35 @@ import { joinDetails } from '@/lib/text';
 
 interface OpenTicketsProps {
   toolId: string;
-  /** False inside a form, where leaving would hide the draft. */
-  hasLinks: boolean;
+  /** In a form the rows are not links, since leaving would hide the draft. */
+  isInForm?: boolean;
 }
 
 /** The tool's open tickets. Renders nothing if it has none. */
-export function OpenTickets({ toolId, hasLinks }: OpenTicketsProps) {
+export function OpenTickets({ toolId, isInForm = false }: OpenTicketsProps) {
   const { openTickets } = useToolDetail(toolId);
   if (openTickets.length === 0) return null;
+  const rows = (
+    <RowGroup>
+      {openTickets.map((ticket) => (
+        <OpenTicketRow key={ticket.id} ticket={ticket} hasLink={!isInForm} />
+      ))}
+    </RowGroup>
+  );
+  if (!isInForm) return <Section title="Open tickets">{rows}</Section>;
   return (
-    <Section title="Open tickets">
-      <RowGroup>
-        {openTickets.map((ticket) => (
-          <OpenTicketRow key={ticket.id} ticket={ticket} hasLink={hasLinks} />
-        ))}
-      </RowGroup>
-    </Section>
+    <Field isLabelAccessible label="Open tickets">
+      {rows}
+    </Field>
   );
 }
 
-function OpenTicketRow({
-  ticket,
-  hasLink,
-}: {
+interface OpenTicketRowProps {
   ticket: OpenTicket & PendingFields;
   hasLink: boolean;
-}) {
+}
+
+function OpenTicketRow({ ticket, hasLink }: OpenTicketRowProps) {
   const now = useNow();
   const { user, isAdmin } = useSession();
   const severity = SEVERITIES[ticket.severity];

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { getErrorMessage } from '@/api/errors';
 import type { TicketDetail, Tool } from '@/api/generated';
 import { ChoiceGroup, type Choice } from '@/components/forms/choice-group';
+import { Field } from '@/components/forms/field';
 import { FormTextField } from '@/components/forms/form-text-field';
 import { useDiscardGuard } from '@/components/forms/use-discard-guard';
 import { goBack } from '@/components/nav/go-back';
@@ -12,7 +13,6 @@ import { Sheet } from '@/components/nav/sheet';
 import { ToolTile } from '@/components/tools/tool-tile';
 import { Banner, ErrorBanner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
-import { Section } from '@/components/ui/section';
 import { showToast } from '@/components/ui/toast';
 import { CONDITIONS } from '@/constants/appearance';
 import { MAX_LENGTH } from '@/constants/limits';
@@ -111,7 +111,7 @@ export function ResolveTicketForm({ ticket }: { ticket: TicketDetail }) {
     >
       <OtherTicketsNotice ticket={ticket} />
       {showsCondition && (
-        <Section title="Condition after repair">
+        <Field label="Condition after repair">
           <ChoiceGroup
             label="Condition after repair"
             choices={listConditionChoices(ticket.tool)}
@@ -119,7 +119,7 @@ export function ResolveTicketForm({ ticket }: { ticket: TicketDetail }) {
             onChange={field.onChange}
             error={fieldState.error?.message}
           />
-        </Section>
+        </Field>
       )}
       <FormTextField
         control={control}

@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Condition } from '@/api/generated';
 import { ChoiceGroup } from '@/components/forms/choice-group';
+import { Field } from '@/components/forms/field';
 import { RadioButton } from '@/components/forms/radio-button';
 import { Icon } from '@/components/ui/icon';
-import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { CONDITIONS } from '@/constants/appearance';
 import { RADIUS, SIZE, SPACING } from '@/constants/theme';
@@ -23,9 +23,9 @@ interface ConditionChoiceProps {
 
 export function ConditionChoice(props: ConditionChoiceProps) {
   return (
-    <Section title="Condition">
+    <Field label="Condition">
       <ChoiceGroup label="Condition" choices={CHOICES} {...props} />
-    </Section>
+    </Field>
   );
 }
 

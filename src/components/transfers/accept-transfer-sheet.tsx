@@ -93,7 +93,7 @@ export function AcceptTransferSheet({
           <DueChip tool={tool} />
         </ChipRow>
       )}
-      <OpenTickets toolId={tool.id} hasLinks={false} />
+      <OpenTickets toolId={tool.id} isInForm />
       <ConditionChoice
         value={condition.field.value}
         onChange={condition.field.onChange}

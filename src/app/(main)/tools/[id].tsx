@@ -50,7 +50,7 @@ export default function ToolDetailScreen() {
       <EventList query={history} layout="tool">
         <ToolBanner tool={tool} commands={commands.all} />
         <ToolSummary tool={tool} />
-        <OpenTickets toolId={tool.id} hasLinks />
+        <OpenTickets toolId={tool.id} />
       </EventList>
       <ToolFooter tool={tool} commands={commands.footer} />
     </Screen>
