@@ -122,7 +122,7 @@ describe('resolving', () => {
     await openResolveSheet();
 
     await pressControl('radio', 'Good');
-    await fillField('Resolution note', 'Fitted a new cord.');
+    await fillField('Resolution note (optional)', 'Fitted a new cord.');
     await pressButton('Mark as resolved');
 
     expect(await screen.findByText('Fitted a new cord.')).toBeOnTheScreen();
@@ -160,13 +160,15 @@ describe('resolving', () => {
   it('keeps the note when the phone is offline', async () => {
     await openResolveSheet();
     await pressControl('radio', 'Good');
-    await fillField('Resolution note', 'Fitted a new cord.');
+    await fillField('Resolution note (optional)', 'Fitted a new cord.');
     await app.setOnline(false);
 
     await pressButton('Mark as resolved');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/Can't reach the server/);
-    expect(screen.getByLabelText('Resolution note')).toHaveDisplayValue('Fitted a new cord.');
+    expect(screen.getByLabelText('Resolution note (optional)')).toHaveDisplayValue(
+      'Fitted a new cord.',
+    );
   });
 });
 

@@ -59,8 +59,7 @@ export function CheckInFields({ draft }: { draft: CheckInDraft }) {
       <NoteField
         control={control}
         name="note"
-        label={recordsCondition ? undefined : 'Note'}
-        placeholder={recordsCondition ? 'Anything worth knowing?' : 'What happened?'}
+        {...(!recordsCondition && { label: 'Note', placeholder: 'What happened?' })}
       />
     </>
   );

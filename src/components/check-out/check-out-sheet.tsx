@@ -99,7 +99,7 @@ export function CheckOutSheet({ tool: cachedTool, onReportProblem }: CheckOutShe
         onChange={condition.field.onChange}
         error={isNotWorking ? undefined : condition.fieldState.error?.message}
       />
-      <NoteField control={control} name="note" placeholder="Anything worth knowing?" />
+      <NoteField control={control} name="note" />
     </ToolSheet>
   );
 }

@@ -8,5 +8,13 @@ export function NoteField<Values extends FieldValues, Output>({
   label = 'Note (optional)',
   ...props
 }: Omit<FormTextFieldProps<Values, Output>, 'label'> & { label?: string }) {
-  return <FormTextField label={label} multiline maxLength={MAX_LENGTH.note} {...props} />;
+  return (
+    <FormTextField
+      label={label}
+      placeholder="Anything worth knowing?"
+      multiline
+      maxLength={MAX_LENGTH.note}
+      {...props}
+    />
+  );
 }

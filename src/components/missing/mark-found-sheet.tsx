@@ -85,7 +85,12 @@ export function MarkFoundSheet({ tool: cachedTool }: { tool: Tool }) {
       }
     >
       <MissingBanner missingSince={tool.missing_since} message={destinationText} />
-      <NoteField control={control} name="note" label="Where was it? (optional)" />
+      <NoteField
+        control={control}
+        name="note"
+        label="Where was it? (optional)"
+        placeholder="For example, in van 3"
+      />
       <CustodyStepButton tool={tool} isDisabled={isSubmitting} />
     </ToolSheet>
   );

@@ -70,7 +70,12 @@ export function WriteOffSheet({ tool: cachedTool }: { tool: Tool }) {
         title="This can't be undone"
         message={describeWriteOff(tool)}
       />
-      <NoteField control={control} name="note" label="Reason (optional)" />
+      <NoteField
+        control={control}
+        name="note"
+        label="Reason (optional)"
+        placeholder="For example, stolen on site"
+      />
     </ToolSheet>
   );
 }

@@ -49,7 +49,12 @@ export function NameSheet({
     <Sheet
       {...headerProps}
       onClose={goBack}
-      footer={<Button label="Save" isLoading={isPending} onPress={submitForm} />}
+      footer={
+        <>
+          <ErrorBanner message={error && getErrorMessage(error)} />
+          <Button label="Save" isLoading={isPending} onPress={submitForm} />
+        </>
+      }
     >
       <FormTextField
         {...field}
@@ -60,7 +65,6 @@ export function NameSheet({
         enterKeyHint="done"
         onSubmitEditing={() => submitForm()}
       />
-      <ErrorBanner message={error && getErrorMessage(error)} />
     </Sheet>
   );
 }

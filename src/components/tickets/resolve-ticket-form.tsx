@@ -9,8 +9,7 @@ import { Field } from '@/components/forms/field';
 import { FormTextField } from '@/components/forms/form-text-field';
 import { useDiscardGuard } from '@/components/forms/use-discard-guard';
 import { goBack } from '@/components/nav/go-back';
-import { Sheet } from '@/components/nav/sheet';
-import { ToolTile } from '@/components/tools/tool-tile';
+import { ToolSheet } from '@/components/tools/tool-sheet';
 import { Banner, ErrorBanner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { showToast } from '@/components/ui/toast';
@@ -92,11 +91,10 @@ export function ResolveTicketForm({ ticket }: { ticket: TicketDetail }) {
   );
 
   return (
-    <Sheet
+    <ToolSheet
+      tool={ticket.tool}
       title="Resolve ticket"
-      subtitle={joinDetails(ticket.tool_name, ticket.title)}
-      leading={<ToolTile tool={ticket.tool} tone="blue" />}
-      onClose={goBack}
+      detail={ticket.title}
       footer={
         <>
           <ErrorBanner message={updateTicket.error && getErrorMessage(updateTicket.error)} />
@@ -124,11 +122,11 @@ export function ResolveTicketForm({ ticket }: { ticket: TicketDetail }) {
       <FormTextField
         control={control}
         name="resolution"
-        label="Resolution note"
-        placeholder="What was done? (optional)"
+        label="Resolution note (optional)"
+        placeholder="What was done?"
         multiline
         maxLength={MAX_LENGTH.resolution}
       />
-    </Sheet>
+    </ToolSheet>
   );
 }

@@ -26,7 +26,7 @@ export default function MoreScreen() {
           <Row
             leading={<IconTile icon="time" tone="blue" />}
             title="My history"
-            subtitle="Your loans and reports"
+            subtitle="Check-outs and reports"
             onPress={() => router.navigate('/history')}
           />
         </RowGroup>
