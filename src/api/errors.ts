@@ -17,14 +17,28 @@ export class ApiError extends Error {
   }
 }
 
-const MESSAGES: Partial<Record<ApiError['code'], string>> = {
-  network_error: "Can't reach the server. Check your connection and try again.",
-  timeout: 'The server took too long to answer. Check your connection and try again.',
-  unexpected_reply: "Can't reach the server. If you're on Wi-Fi, it may need you to sign in.",
-  internal_error: 'The server ran into a problem. Try again in a moment.',
-  unauthenticated: 'Your session has ended. Sign in again.',
-  client_id_reused: 'Your earlier change was saved after all. Check it, then save again if needed.',
+interface ErrorText {
+  cause: string;
+  remedy?: string;
+}
+
+const CHECK_CONNECTION = 'Check your connection and try again.';
+
+const ERROR_TEXTS: Partial<Record<ApiError['code'], ErrorText>> = {
+  network_error: { cause: "Can't reach the server.", remedy: CHECK_CONNECTION },
+  timeout: { cause: 'The server took too long to answer.', remedy: CHECK_CONNECTION },
+  unexpected_reply: {
+    cause: "Can't reach the server. If you're on Wi-Fi, it may need you to sign in.",
+  },
+  internal_error: { cause: 'The server ran into a problem.', remedy: 'Try again in a moment.' },
+  unauthenticated: { cause: 'Your session has ended.', remedy: 'Sign in again.' },
+  client_id_reused: {
+    cause: 'Your earlier change was saved after all.',
+    remedy: 'Check it, then save again if needed.',
+  },
 };
+
+const UNKNOWN_ERROR_TEXT = { cause: 'Something went wrong.', remedy: 'Try again.' };
 
 // These say nothing against the request itself.
 const TRANSIENT_CLIENT_STATUSES = [408, 429];
@@ -68,8 +82,16 @@ export function isRefusal(error: unknown): boolean {
   return isClientError && !TRANSIENT_CLIENT_STATUSES.includes(error.status) && !isSessionEnd(error);
 }
 
+/** Returns, in the user's words, what went wrong and what they can do about it. */
+export function getErrorText(error: unknown): ErrorText {
+  if (!(error instanceof ApiError)) return UNKNOWN_ERROR_TEXT;
+  return (
+    ERROR_TEXTS[error.code] ?? (error.body ? { cause: error.body.message } : UNKNOWN_ERROR_TEXT)
+  );
+}
+
 /** Returns the text to show the user for any thrown value. */
 export function getErrorMessage(error: unknown): string {
-  const message = error instanceof ApiError ? (MESSAGES[error.code] ?? error.body?.message) : null;
-  return message ?? 'Something went wrong. Try again.';
+  const { cause, remedy } = getErrorText(error);
+  return remedy ? `${cause} ${remedy}` : cause;
 }

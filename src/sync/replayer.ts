@@ -1,5 +1,5 @@
 import type { Api } from '@/api/api';
-import { ApiError, getErrorMessage, isRefusal, isSessionEnd } from '@/api/errors';
+import { ApiError, getErrorText, isRefusal, isSessionEnd } from '@/api/errors';
 import type { Tool } from '@/api/generated';
 import { coalesceCalls } from '@/lib/coalesce';
 import type { PendingAction } from '@/lib/pending-action';
@@ -79,7 +79,7 @@ export class Replayer {
       is_failed: isFailed,
       attempts: action.attempts + 1,
       reply_count: action.reply_count + (isUnanswered ? 0 : 1),
-      last_error: isPhotoMissing ? error.reason : getErrorMessage(error),
+      last_error: isPhotoMissing ? error.reason : getErrorText(error).cause,
       ...(isPhotoMissing && { photos: error.remainingPhotos }),
     });
     if (isFailed) this.options.onFailed();

@@ -107,7 +107,7 @@ describe('a waiting action', () => {
 
     await app.renderApp(user, '/queue');
 
-    expect(screen.getByText(/^1 attempt · The server ran into a problem/)).toBeOnTheScreen();
+    expect(screen.getByText('1 attempt · The server ran into a problem.')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Discard/ })).not.toBeOnTheScreen();
   });
 
