@@ -52,6 +52,16 @@ describe('the holder', () => {
     expect(screen.getByText('A handover needs a connection.')).toBeOnTheScreen();
   });
 
+  it('is told once that the phone is offline when no colleagues are cached', async () => {
+    await app.renderApp(app.holder, '/my-tools');
+    await app.setOnline(false);
+
+    await pressButton('Hand over: Impact Drill');
+
+    expect(await screen.findByText(/to load your colleagues/)).toBeOnTheScreen();
+    expect(screen.getAllByText("You're offline")).toHaveLength(1);
+  });
+
   it('retries an offer that timed out with the same client_id', async () => {
     app.fakeApi.overrideRoute(OFFER_ROUTE, 'timeout');
     await app.renderApp(app.holder, `/hand-over?toolId=${app.drill.id}`);

@@ -4,7 +4,7 @@ import { FailedActionCard } from '@/components/queue/failed-action-card';
 import { TryNowFooter } from '@/components/queue/try-now-footer';
 import { UnreadableActionsCard } from '@/components/queue/unreadable-actions-card';
 import { WaitingActionRow } from '@/components/queue/waiting-action-row';
-import { Banner } from '@/components/ui/banner';
+import { OfflineBanner } from '@/components/status/offline-banner';
 import { EmptyState } from '@/components/ui/empty-state';
 import { RowGroup } from '@/components/ui/row-group';
 import { Screen, ScreenBody } from '@/components/ui/screen';
@@ -18,7 +18,7 @@ export default function QueueScreen() {
   const now = useNow();
   const items = useQueue();
   const unreadableCount = useUnreadableActionCount();
-  const { isOnline, lastSyncedAt } = useSyncStatus();
+  const { lastSyncedAt } = useSyncStatus();
   const { mutateAsync: syncNow } = useSyncNow();
   const attentionItems = items.filter((item) => item.needsAttention);
   const waitingItems = items.filter((item) => !item.needsAttention);
@@ -29,13 +29,8 @@ export default function QueueScreen() {
     <Screen>
       <Header title="Offline queue" subtitle={subtitle} onBack={goBack} />
       <ScreenBody onRefresh={syncNow}>
-        {!isOnline && (
-          <Banner
-            tone="violet"
-            icon="cloud-offline"
-            title="You're offline"
-            message="Your work is saved on this phone and will be sent when you're back online."
-          />
+        {waitingItems.length > 0 && (
+          <OfflineBanner message="Your work is saved on this phone and will be sent when you're back online." />
         )}
         {attentionItems.length + unreadableCount > 0 && (
           <Section title="Needs your attention">

@@ -2,14 +2,13 @@ import { useState } from 'react';
 
 import { OverlaySheet } from '@/components/nav/sheet';
 import { BindLabelPicker } from '@/components/scan/bind-label-picker';
-import { Banner } from '@/components/ui/banner';
+import { OfflineBanner } from '@/components/status/offline-banner';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Text } from '@/components/ui/text';
 import { IconTile } from '@/components/ui/tile';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useSession } from '@/hooks/use-session';
-import { useSyncStatus } from '@/hooks/use-sync-status';
 
 const TITLE = 'Label not registered';
 
@@ -21,7 +20,6 @@ interface UnknownLabelSheetProps {
 
 export function UnknownLabelSheet({ qrValue, onTypeTag, onClose }: UnknownLabelSheetProps) {
   const { isAdmin } = useSession();
-  const { isOnline } = useSyncStatus();
   const [isBinding, setIsBinding] = useState(false);
   useAnnouncement(TITLE);
 
@@ -48,14 +46,7 @@ export function UnknownLabelSheet({ qrValue, onTypeTag, onClose }: UnknownLabelS
           ? 'Bind this label to a tool, and everyone can scan it from then on.'
           : "Type the tool's tag instead, and ask your administrator to register this label."}
       </Text>
-      {!isOnline && (
-        <Banner
-          tone="violet"
-          icon="cloud-offline"
-          title="You're offline"
-          message="A new label may not have reached this phone yet."
-        />
-      )}
+      <OfflineBanner message="A new label may not have reached this phone yet." />
     </OverlaySheet>
   );
 }

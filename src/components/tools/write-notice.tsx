@@ -1,3 +1,4 @@
+import { OfflineBanner } from '@/components/status/offline-banner';
 import { Banner, ErrorBanner } from '@/components/ui/banner';
 import { PENDING_SYNC } from '@/constants/appearance';
 import { useSyncStatus } from '@/hooks/use-sync-status';
@@ -15,16 +16,7 @@ export function WriteNotice({ toolId, subject, errorMessage }: WriteNoticeProps)
   const { isOnline } = useSyncStatus();
   const isPending = useIsToolPending(toolId);
   if (errorMessage) return <ErrorBanner message={errorMessage} />;
-  if (!isOnline) {
-    return (
-      <Banner
-        tone="violet"
-        icon="cloud-offline"
-        title="You're offline"
-        message={`${subject} needs a connection.`}
-      />
-    );
-  }
+  if (!isOnline) return <OfflineBanner message={`${subject} needs a connection.`} />;
   if (!isPending) return null;
   return (
     <Banner

@@ -7,6 +7,7 @@ import { UnavailableSheet } from '@/components/tools/unavailable-sheet';
 import { useWriteSheet } from '@/components/tools/use-write-sheet';
 import { WriteNotice } from '@/components/tools/write-notice';
 import { Button } from '@/components/ui/button';
+import { useColleagues } from '@/hooks/use-colleagues';
 import { useIsCommandAvailable } from '@/hooks/use-command-availability';
 import { useOfferTransfer } from '@/hooks/use-transfers';
 
@@ -15,6 +16,8 @@ export function HandOverSheet({ tool: cachedTool }: { tool: Tool }) {
   const { tool, isSubmitting, errorMessage, writeAndClose } = useWriteSheet(cachedTool, false);
   const { mutateAsync: offerTransfer } = useOfferTransfer(tool.id);
   const isAvailable = useIsCommandAvailable(tool, 'offer_transfer');
+  // A list that could not be loaded already says that the phone is offline.
+  const hasList = useColleagues().data !== undefined;
 
   async function submitOffer() {
     if (!recipient) return;
@@ -48,7 +51,9 @@ export function HandOverSheet({ tool: cachedTool }: { tool: Tool }) {
       detail="yours until accepted"
       footer={
         <>
-          <WriteNotice toolId={tool.id} subject="A handover" errorMessage={errorMessage} />
+          {hasList && (
+            <WriteNotice toolId={tool.id} subject="A handover" errorMessage={errorMessage} />
+          )}
           <Button
             label={recipient ? `Offer to ${recipient.display_name}` : 'Choose a colleague'}
             icon={recipient ? 'swap-horizontal' : undefined}
