@@ -1,9 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FormScrollView } from '@/components/forms/form-scroll-view';
 import { Logo } from '@/components/ui/logo';
 import { PegboardBackground } from '@/components/ui/pegboard-background';
 import { Text } from '@/components/ui/text';
@@ -31,11 +32,7 @@ export function AuthScreen({ title, message, children }: PropsWithChildren<AuthS
       <PegboardBackground />
       <BrandHeader />
       <View style={[styles.panel, { paddingBottom: insets.bottom }]}>
-        <ScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.form}
-        >
+        <FormScrollView contentStyle={styles.form}>
           <View style={styles.introduction}>
             <Text role="heading" variant="title">
               {title}
@@ -43,7 +40,7 @@ export function AuthScreen({ title, message, children }: PropsWithChildren<AuthS
             <Text color="secondary">{message}</Text>
           </View>
           {children}
-        </ScrollView>
+        </FormScrollView>
       </View>
     </KeyboardAvoidingView>
   );

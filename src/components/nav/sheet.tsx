@@ -1,10 +1,11 @@
-import type { PropsWithChildren, ReactNode, Ref } from 'react';
-import { ScrollView, View } from 'react-native';
+import type { PropsWithChildren, ReactNode, RefObject } from 'react';
+import { type ScrollView, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FormScrollView } from '@/components/forms/form-scroll-view';
 import { SheetHeader, type SheetHeaderProps } from '@/components/nav/sheet-header';
 import { useSheetMotion } from '@/components/nav/use-sheet-motion';
 import { Backdrop } from '@/components/ui/backdrop';
@@ -17,7 +18,7 @@ interface SheetProps extends SheetHeaderProps {
   footer?: ReactNode;
   /** Takes the full height, and leaves scrolling and padding to the content, for a `List`. */
   isFullHeight?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
 }
 
 /** A bottom sheet that fills a transparent modal route. */
@@ -57,14 +58,12 @@ export function Sheet({
         {isFullHeight ? (
           children
         ) : (
-          <ScrollView
-            ref={scrollRef}
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, !footer && styles.withoutFooter]}
+          <FormScrollView
+            scrollRef={scrollRef}
+            contentStyle={[styles.content, !footer && styles.withoutFooter]}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </Animated.View>
