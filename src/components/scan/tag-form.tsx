@@ -3,6 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { Tool } from '@/api/generated';
 import { TextField } from '@/components/forms/text-field';
+import { useOverlayAutoFocus } from '@/components/forms/use-overlay-auto-focus';
 import { Button } from '@/components/ui/button';
 import { MAX_LENGTH } from '@/constants/limits';
 import { SPACING } from '@/constants/theme';
@@ -19,6 +20,7 @@ interface TagFormProps {
 /** Manual entry of an asset tag, or of the text in a label. */
 export function TagForm({ layout, onFound }: TagFormProps) {
   const { isOnline } = useSyncStatus();
+  const autoFocusProps = useOverlayAutoFocus(layout === 'sheet');
   const [text, setText] = useState('');
   const [error, setError] = useState<string>();
   const { resolveTool, isPulling } = useToolResolver({
@@ -52,7 +54,7 @@ export function TagForm({ layout, onFound }: TagFormProps) {
         value={text}
         onChangeText={changeText}
         error={error}
-        autoFocus={layout === 'sheet'}
+        {...autoFocusProps}
         autoCapitalize="characters"
         autoCorrect={false}
         enterKeyHint="go"

@@ -1,5 +1,5 @@
-import { useEffect } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { useEffect, useLayoutEffect } from 'react';
+import { Keyboard, Pressable, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { DURATION_MS } from '@/constants/motion';
@@ -10,6 +10,11 @@ export function Backdrop({ onPress }: { onPress: () => void }) {
   const styles = useStyles();
   const opacity = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  // Keys would go to a covered input. A layout effect runs before any `autoFocus` in the sheet.
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+  }, []);
 
   useEffect(() => {
     opacity.set(withTiming(1, { duration: DURATION_MS.fade }));

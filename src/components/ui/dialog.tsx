@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { create } from 'zustand';
 
 import { Backdrop } from '@/components/ui/backdrop';
@@ -36,7 +36,6 @@ function closeDialog(isConfirmed: boolean): void {
 /** Resolves to true if the user confirms, and to false if the dialog closes in any other way. */
 export function showDialog(options: DialogOptions): Promise<boolean> {
   closeDialog(false);
-  Keyboard.dismiss();
   return new Promise((resolve) => useDialogStore.setState({ dialog: { ...options, resolve } }));
 }
 
