@@ -1,4 +1,5 @@
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastManager, { Toast } from 'toastify-react-native';
 
@@ -53,7 +54,7 @@ export function ToastHost() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <View style={styles.host}>
+    <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.host}>
       <ToastManager
         useModal={false}
         showProgressBar={false}
@@ -61,7 +62,7 @@ export function ToastHost() {
         bottomOffset={insets.bottom + BOTTOM_OFFSET}
         config={{ default: ({ props }: { props: ToastContent }) => <ToastCard {...props} /> }}
       />
-    </View>
+    </KeyboardStickyView>
   );
 }
 
