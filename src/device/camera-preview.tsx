@@ -60,6 +60,8 @@ export function CameraPreview({
       ref={viewRef}
       style={style}
       facing="back"
+      // With rotation locked, iOS would otherwise save a landscape photo on its side.
+      responsiveOrientationWhenOrientationLocked={!onScan}
       enableTorch={isTorchOn}
       barcodeScannerSettings={BARCODE_SETTINGS}
       onBarcodeScanned={onScan && reportScan}

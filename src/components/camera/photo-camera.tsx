@@ -43,6 +43,9 @@ export function PhotoCamera({
   const [isReady, setIsReady] = useState(false);
   const capture = useMutation({ mutationFn: (preview: CameraHandle) => preview.takePhoto() });
 
+  // A preview that starts again, after the background, cannot capture until it reports ready.
+  if (isReady && !camera.isRunning) setIsReady(false);
+
   function takePhoto() {
     if (!previewRef.current) return;
     triggerScanHaptic();
