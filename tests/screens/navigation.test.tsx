@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import * as toolHooks from '@/hooks/use-tools';
 
+import { pressRepeatedly } from '../support/field-steps';
 import { createTestApp, pressButton, type TestApp } from '../support/render-app';
 
 let app: TestApp;
@@ -38,6 +39,15 @@ it('leads from an unknown link to Tools', async () => {
   await pressButton('Go to Tools');
 
   expect(await screen.findByRole('heading', { name: 'Tools' })).toBeOnTheScreen();
+});
+
+it('opens one screen for a double tap', async () => {
+  await app.renderApp(app.database.addUser({ role: 'admin' }));
+  await pressRepeatedly('Add tool', 2);
+
+  await pressButton('Back');
+
+  expect(app.getPathname()).toBe('/');
 });
 
 it('recovers from a render error on Reload', async () => {

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import type { CurrentUser, Tool } from '@/api/generated';
 
@@ -54,6 +55,25 @@ it("does not carry a faulty tool's report over to the next tool", async () => {
 
   expect(app.database.tickets).toMatchObject([{ tool_id: drill.id, severity: 'high' }]);
   expect(app.database.getTool(level.id).status).toBe('available');
+});
+
+it('leads from the problem step back to the photo on a swipe back', async () => {
+  await app.renderApp(employee, '/return-all');
+  await pressButton('Take photo');
+  await pressControl('radio', 'Not working');
+  await pressButton('Next: report problem');
+
+  await act(async () => router.back());
+
+  expect(screen.getByRole('button', { name: 'Retake' })).toBeOnTheScreen();
+});
+
+it('disables the shutter while the camera is released', async () => {
+  await app.renderApp(employee, '/return-all');
+
+  await act(async () => app.services.foreground.emit(false));
+
+  expect(screen.getByRole('button', { name: 'Take photo' })).toBeDisabled();
 });
 
 it('advances by one tool for five taps on Save', async () => {

@@ -1,3 +1,4 @@
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 
 import type { Tool } from '@/api/generated';
@@ -28,7 +29,8 @@ export function ReturnStep({ title, tool, onResult }: ReturnStepProps) {
   const { submitAction, isSubmitting } = useSubmitAction();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const canSkip = !isSubmitting && (draft.isEmpty || errorMessage !== null);
-  useDiscardGuard(!draft.isEmpty && !isSubmitting);
+  useDiscardGuard(!draft.isEmpty && !draft.isProblemStep && !isSubmitting);
+  usePreventRemove(draft.isProblemStep && !isSubmitting, draft.leaveProblemStep);
 
   function finishStep(result: BatchResult) {
     draft.resetDraft();

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/ui/icon-button';
+import { BackButton } from '@/components/nav/back-button';
 import { Text } from '@/components/ui/text';
 import { CONTENT_COLUMN, SPACING } from '@/constants/theme';
 
@@ -20,7 +20,7 @@ interface HeaderProps {
 export function Header({ title, subtitle, onBack, action }: HeaderProps) {
   return (
     <View style={[styles.header, onBack && styles.withBackButton]}>
-      {onBack && <IconButton icon="chevron-back" label="Back" variant="plain" onPress={onBack} />}
+      {onBack && <BackButton variant="plain" onPress={onBack} />}
       <View style={styles.texts}>
         <Text
           role="heading"

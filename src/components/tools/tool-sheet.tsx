@@ -2,12 +2,12 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ComponentProps, ReactNode } from 'react';
 
 import type { Tool } from '@/api/generated';
+import { BackButton } from '@/components/nav/back-button';
 import { goBack } from '@/components/nav/go-back';
 import { Sheet } from '@/components/nav/sheet';
 import { LoadFallback } from '@/components/status/load-fallback';
 import { ToolTile } from '@/components/tools/tool-tile';
 import { EmptyState } from '@/components/ui/empty-state';
-import { IconButton } from '@/components/ui/icon-button';
 import { useCompactLayout } from '@/hooks/use-compact-layout';
 import { useSyncNow, useSyncStatus } from '@/hooks/use-sync-status';
 import { useTool } from '@/hooks/use-tools';
@@ -31,7 +31,7 @@ export function ToolSheet({ tool, detail, onBack, ...sheetProps }: ToolSheetProp
     <Sheet
       leading={
         onBack ? (
-          <IconButton icon="chevron-back" label="Back" onPress={onBack} />
+          <BackButton variant="neutral" onPress={onBack} />
         ) : (
           !isCompact && <ToolTile tool={tool} tone="blue" />
         )
