@@ -1,5 +1,5 @@
 import type { BottomTabNavigationOptions } from 'expo-router/js-tabs';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { SpringPressable } from '@/components/ui/spring-pressable';
 import { Text } from '@/components/ui/text';
@@ -21,6 +21,8 @@ export function TabButton({ options, isSelected, onPress }: TabButtonProps) {
       role="tab"
       aria-label={options.tabBarAccessibilityLabel ?? options.title}
       aria-selected={isSelected}
+      // iOS has no trait for the role, so VoiceOver would read a tab as plain text.
+      aria-valuetext={Platform.OS === 'ios' ? 'tab' : undefined}
       // Six labels cannot grow with the text size, so iOS shows them enlarged on a long press.
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={options.title}

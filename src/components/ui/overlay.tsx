@@ -12,8 +12,13 @@ interface OverlayProps {
 
 /** A transparent window above everything else, for dialogs, menus, pickers and the photo viewer. */
 export function Overlay({ label, onClose, children }: PropsWithChildren<OverlayProps>) {
+  // A flattened view would lose `onAccessibilityEscape`.
   const content = (
-    <GestureHandlerRootView onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+    <GestureHandlerRootView
+      collapsable={false}
+      onAccessibilityEscape={onClose}
+      style={StyleSheet.absoluteFill}
+    >
       {children}
     </GestureHandlerRootView>
   );
