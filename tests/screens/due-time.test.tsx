@@ -49,5 +49,5 @@ it('does not apply to a loan that started while the sheet was open', async () =>
 
   await deliverServerChanges(app);
 
-  expect(screen.getByText('The tool has been checked in or handed over.')).toBeOnTheScreen();
+  expect(screen.getByText('Impact Drill has been checked in or handed over')).toBeOnTheScreen();
 });

@@ -91,7 +91,7 @@ describe('a missing tool', () => {
     app.updateDrill({ missing_since: null });
     await deliverServerChanges(app);
 
-    expect(screen.getByText("It's no longer missing.")).toBeOnTheScreen();
+    expect(screen.getByText("It's no longer missing")).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Write off' })).toBeNull();
   });
 });

@@ -7,7 +7,7 @@ import { CheckInFields } from '@/components/check-in/check-in-fields';
 import { useCheckInDraft, type CheckInInput } from '@/components/check-in/use-check-in-draft';
 import { ProblemFields } from '@/components/problems/problem-fields';
 import { describeReport } from '@/components/problems/report-problem-sheet';
-import { RefusalFooter } from '@/components/tools/refusal-footer';
+import { RefusalSheet } from '@/components/tools/refusal-sheet';
 import { ToolSheet } from '@/components/tools/tool-sheet';
 import { useActionSheet } from '@/components/tools/use-action-sheet';
 import { Banner, ErrorBanner } from '@/components/ui/banner';
@@ -65,8 +65,13 @@ export function CheckInSheet({ tool: cachedTool }: { tool: Tool }) {
 
   // A fault is still worth reporting when someone else has ended the loan.
   if (refusal && (draft.isEmpty || !(hasNextStep || isProblemStep))) {
-    const footer = <RefusalFooter toolId={tool.id} message={sheet.errorMessage ?? refusal} />;
-    return <ToolSheet tool={tool} title={`Check in ${tool.name}`} footer={footer} />;
+    return (
+      <RefusalSheet
+        tool={tool}
+        title={`Check in ${tool.name}`}
+        reason={sheet.errorMessage ?? refusal}
+      />
+    );
   }
 
   const buttonProps = { isLoading: sheet.isSubmitting, onPress: submitStep };

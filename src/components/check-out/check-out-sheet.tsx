@@ -8,7 +8,7 @@ import { HolderField } from '@/components/check-out/holder-field';
 import { NoteField } from '@/components/forms/note-field';
 import { OpenTickets } from '@/components/tickets/open-tickets';
 import { ConditionChoice } from '@/components/tools/condition-choice';
-import { RefusalFooter } from '@/components/tools/refusal-footer';
+import { RefusalSheet } from '@/components/tools/refusal-sheet';
 import { ToolSheet } from '@/components/tools/tool-sheet';
 import { useActionSheet } from '@/components/tools/use-action-sheet';
 import { ErrorBanner } from '@/components/ui/banner';
@@ -61,10 +61,7 @@ export function CheckOutSheet({ tool: cachedTool, onReportProblem }: CheckOutShe
   }
 
   const title = `Check out ${tool.name}`;
-  if (refusal) {
-    const footer = <RefusalFooter toolId={tool.id} message={refusal} />;
-    return <ToolSheet tool={tool} title={title} footer={footer} />;
-  }
+  if (refusal) return <RefusalSheet tool={tool} title={title} reason={refusal} />;
 
   const isNotWorking = condition.field.value === 'not_working';
   return (

@@ -4,8 +4,8 @@ import { useForm } from 'react-hook-form';
 import type { Tool } from '@/api/generated';
 import { NoteField } from '@/components/forms/note-field';
 import { MissingBanner } from '@/components/missing/missing-banner';
+import { RefusalSheet } from '@/components/tools/refusal-sheet';
 import { ToolSheet } from '@/components/tools/tool-sheet';
-import { UnavailableSheet } from '@/components/tools/unavailable-sheet';
 import { useActionSheet } from '@/components/tools/use-action-sheet';
 import { ErrorBanner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -58,19 +58,16 @@ export function MarkFoundSheet({ tool: cachedTool }: { tool: Tool }) {
     })),
   );
 
+  const title = `Found ${tool.name}?`;
   if (tool.missing_since === null) {
-    return (
-      <UnavailableSheet
-        tool={tool}
-        title="No longer missing"
-        message={tool.status === 'retired' ? 'It has been written off.' : 'It has been found.'}
-      />
-    );
+    const reason =
+      tool.status === 'retired' ? 'It has been written off' : 'Already marked as found';
+    return <RefusalSheet tool={tool} title={title} reason={reason} />;
   }
   return (
     <ToolSheet
       tool={tool}
-      title={`Found ${tool.name}?`}
+      title={title}
       detail={tool.category}
       footer={
         <>

@@ -4,8 +4,8 @@ import { z } from 'zod';
 
 import type { Tool } from '@/api/generated';
 import { NoteField } from '@/components/forms/note-field';
+import { RefusalSheet } from '@/components/tools/refusal-sheet';
 import { ToolSheet } from '@/components/tools/tool-sheet';
-import { UnavailableSheet } from '@/components/tools/unavailable-sheet';
 import { useActionSheet } from '@/components/tools/use-action-sheet';
 import { ErrorBanner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -33,15 +33,8 @@ export function ReportMissingSheet({ tool: cachedTool }: { tool: Tool }) {
   );
 
   if (!isAvailable && !isSubmitting) {
-    return (
-      <UnavailableSheet
-        tool={tool}
-        title="Can't report this missing"
-        message={
-          isToolMissing(tool) ? 'It has already been reported.' : "It isn't checked out to you."
-        }
-      />
-    );
+    const reason = isToolMissing(tool) ? 'Already reported missing' : "You don't have this tool";
+    return <RefusalSheet tool={tool} title="Report missing" reason={reason} />;
   }
   return (
     <ToolSheet

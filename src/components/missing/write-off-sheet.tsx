@@ -2,8 +2,8 @@ import { useForm } from 'react-hook-form';
 
 import type { Tool } from '@/api/generated';
 import { NoteField } from '@/components/forms/note-field';
+import { RefusalSheet } from '@/components/tools/refusal-sheet';
 import { ToolSheet } from '@/components/tools/tool-sheet';
-import { UnavailableSheet } from '@/components/tools/unavailable-sheet';
 import { useWriteSheet } from '@/components/tools/use-write-sheet';
 import { WriteNotice } from '@/components/tools/write-notice';
 import { Banner } from '@/components/ui/banner';
@@ -35,21 +35,15 @@ export function WriteOffSheet({ tool: cachedTool }: { tool: Tool }) {
     ),
   );
 
+  const title = `Write off ${tool.name}`;
   if (!isAvailable && !isSubmitting) {
-    return (
-      <UnavailableSheet
-        tool={tool}
-        title="Can't write this off"
-        message={
-          tool.status === 'retired' ? 'It has already been retired.' : "It's no longer missing."
-        }
-      />
-    );
+    const reason = tool.status === 'retired' ? 'Already retired' : "It's no longer missing";
+    return <RefusalSheet tool={tool} title={title} reason={reason} />;
   }
   return (
     <ToolSheet
       tool={tool}
-      title={`Write off ${tool.name}`}
+      title={title}
       detail={tool.missing_since && `missing for ${formatDuration(tool.missing_since, now)}`}
       footer={
         <>

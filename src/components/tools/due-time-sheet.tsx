@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import type { Tool } from '@/api/generated';
 import { DueTimeFields } from '@/components/tools/due-time-fields';
+import { RefusalSheet } from '@/components/tools/refusal-sheet';
 import { ToolSheet } from '@/components/tools/tool-sheet';
-import { UnavailableSheet } from '@/components/tools/unavailable-sheet';
 import { useWriteSheet } from '@/components/tools/use-write-sheet';
 import { WriteNotice } from '@/components/tools/write-notice';
 import { Button } from '@/components/ui/button';
@@ -42,10 +42,10 @@ export function DueTimeSheet({ tool: cachedTool }: { tool: Tool }) {
 
   if (!isAvailable || tool.checkout_id !== checkoutId) {
     return (
-      <UnavailableSheet
+      <RefusalSheet
         tool={tool}
-        title="Can't change the due time"
-        message="The tool has been checked in or handed over."
+        title="Change due time"
+        reason={`${tool.name} has been checked in or handed over`}
       />
     );
   }

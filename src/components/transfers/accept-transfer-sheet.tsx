@@ -6,8 +6,8 @@ import { NoteField } from '@/components/forms/note-field';
 import { OpenTickets } from '@/components/tickets/open-tickets';
 import { ConditionChoice } from '@/components/tools/condition-choice';
 import { DueChip } from '@/components/tools/due-chip';
+import { RefusalSheet } from '@/components/tools/refusal-sheet';
 import { ToolSheet } from '@/components/tools/tool-sheet';
-import { UnavailableSheet } from '@/components/tools/unavailable-sheet';
 import { WriteNotice } from '@/components/tools/write-notice';
 import { useAcceptForm } from '@/components/transfers/use-accept-form';
 import { ErrorBanner } from '@/components/ui/banner';
@@ -60,21 +60,16 @@ export function AcceptTransferSheet({
   const form = useAcceptForm(cachedTool);
   const { tool, condition, control, note } = form;
 
+  const title = `Take over ${tool.name}`;
   if (!form.isOnOffer) {
-    return (
-      <UnavailableSheet
-        tool={tool}
-        title="No longer on offer"
-        message="This handover was cancelled, or has already been answered."
-      />
-    );
+    return <RefusalSheet tool={tool} title={title} reason="No longer on offer" />;
   }
 
   const isNotWorking = condition.field.value === 'not_working';
   return (
     <ToolSheet
       tool={tool}
-      title={`Take over ${tool.name}`}
+      title={title}
       detail={`from ${tool.holder_name}`}
       scrollRef={scrollRef}
       footer={

@@ -2,14 +2,19 @@ import { useState } from 'react';
 
 import type { Colleague, Tool } from '@/api/generated';
 import { ColleagueList } from '@/components/colleagues/colleague-list';
+import { RefusalSheet } from '@/components/tools/refusal-sheet';
 import { ToolSheet } from '@/components/tools/tool-sheet';
-import { UnavailableSheet } from '@/components/tools/unavailable-sheet';
 import { useWriteSheet } from '@/components/tools/use-write-sheet';
 import { WriteNotice } from '@/components/tools/write-notice';
 import { Button } from '@/components/ui/button';
 import { useColleagues } from '@/hooks/use-colleagues';
 import { useIsCommandAvailable } from '@/hooks/use-command-availability';
 import { useOfferTransfer } from '@/hooks/use-transfers';
+
+function describeRefusal(tool: Tool): string {
+  if (tool.offer_id !== null) return `Already offered to ${tool.offer_recipient_name}`;
+  return tool.status === 'needs_repair' ? 'This tool needs repair' : "You don't have this tool";
+}
 
 export function HandOverSheet({ tool: cachedTool }: { tool: Tool }) {
   const [recipient, setRecipient] = useState<Colleague | null>(null);
@@ -30,24 +35,15 @@ export function HandOverSheet({ tool: cachedTool }: { tool: Tool }) {
     );
   }
 
+  const title = `Hand over ${tool.name}`;
   if (!isAvailable) {
-    return (
-      <UnavailableSheet
-        tool={tool}
-        title="Can't hand this over"
-        message={
-          tool.offer_id === null
-            ? "You can only hand over a tool that you have with you, and that doesn't need repair."
-            : `It's already offered to ${tool.offer_recipient_name}.`
-        }
-      />
-    );
+    return <RefusalSheet tool={tool} title={title} reason={describeRefusal(tool)} />;
   }
   return (
     <ToolSheet
       isFullHeight
       tool={tool}
-      title={`Hand over ${tool.name}`}
+      title={title}
       detail="yours until accepted"
       footer={
         <>
