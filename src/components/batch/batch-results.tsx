@@ -1,5 +1,5 @@
+import { showOutcomeToast } from '@/components/status/outcome-toast';
 import { ToolTile } from '@/components/tools/tool-tile';
-import { showOutcomeToast } from '@/components/tools/use-action-sheet';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import { PENDING_SYNC } from '@/constants/appearance';

@@ -1,6 +1,6 @@
 import { getErrorMessage } from '@/api/errors';
 import type { Tool } from '@/api/generated';
-import { useSheetSubmission, type SuccessDescriber } from '@/components/tools/use-action-sheet';
+import { useSheetSubmission, type SuccessDescriber } from '@/components/tools/use-sheet-submission';
 import type { SubmitOutcome } from '@/sync/submitter';
 
 async function settleWrite(write: Promise<Tool>): Promise<SubmitOutcome> {
