@@ -73,6 +73,19 @@ describe('a missing tool', () => {
     expect(app.getPathname()).toBe('/check-in');
   });
 
+  it('stays found, with its note, when the check-in that follows is abandoned', async () => {
+    await app.renderApp(app.holder, `/mark-found?toolId=${app.drill.id}`);
+    await fillField('Where was it? (optional)', 'Behind the skip');
+
+    await pressButton('Found it, check it in');
+    await pressButton('Close');
+
+    expect(app.database.events.at(-1)).toMatchObject({
+      type: 'tool_found',
+      note: 'Behind the skip',
+    });
+  });
+
   it('is written off with a reason', async () => {
     app.stubDrillRoute(WRITE_OFF_ROUTE, { status: 'retired', missing_since: null });
     await app.renderApp(app.admin, `/tools/${app.drill.id}`);

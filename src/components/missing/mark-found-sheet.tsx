@@ -13,28 +13,12 @@ import { useSession } from '@/hooks/use-session';
 import { getToolCommands } from '@/lib/tool-commands';
 import { isToolMissing } from '@/lib/tool-state';
 
-/** Each of these clears the missing mark too, so it replaces "Mark as found". */
+/** The sheets that can follow "Mark as found". At most one command applies. */
 const CUSTODY_STEPS = [
   { command: 'check_out', pathname: '/check-out', label: 'Found it, check it out' },
   { command: 'check_in', pathname: '/check-in', label: 'Found it, check it in' },
   { command: 'force_check_in', pathname: '/check-in', label: 'Found it, check it in' },
 ] as const;
-
-function CustodyStepButton({ tool, isDisabled }: { tool: Tool; isDisabled: boolean }) {
-  const { user } = useSession();
-  const commands = getToolCommands(tool, user).all;
-  const step = CUSTODY_STEPS.find(({ command }) => commands.includes(command));
-  if (!step) return null;
-  return (
-    <Button
-      label={step.label}
-      variant="tinted"
-      size="regular"
-      isDisabled={isDisabled}
-      onPress={() => router.replace({ pathname: step.pathname, params: { toolId: tool.id } })}
-    />
-  );
-}
 
 function describeDestination(tool: Tool, userId: string): string {
   if (tool.holder_id === userId) return "It's still checked out to you.";
@@ -50,13 +34,18 @@ export function MarkFoundSheet({ tool: cachedTool }: { tool: Tool }) {
     formState.isDirty && isToolMissing(cachedTool),
   );
   const destinationText = describeDestination(tool, user.id);
+  const commands = getToolCommands(tool, user).all;
+  const nextStep = CUSTODY_STEPS.find(({ command }) => commands.includes(command));
 
-  const submitForm = handleSubmit(({ note }) =>
-    submitAndClose({ kind: 'mark_found', toolId: tool.id, payload: { note: note.trim() } }, () => ({
-      title: `${tool.name} marked as found`,
-      message: destinationText,
-    })),
-  );
+  function markFound(closeSheet?: () => void) {
+    return handleSubmit(({ note }) =>
+      submitAndClose(
+        { kind: 'mark_found', toolId: tool.id, payload: { note: note.trim() } },
+        () => ({ title: `${tool.name} marked as found`, message: destinationText }),
+        closeSheet,
+      ),
+    )();
+  }
 
   const title = `Found ${tool.name}?`;
   if (tool.missing_since === null) {
@@ -76,7 +65,7 @@ export function MarkFoundSheet({ tool: cachedTool }: { tool: Tool }) {
             label="Mark as found"
             icon="checkmark-circle"
             isLoading={isSubmitting}
-            onPress={submitForm}
+            onPress={() => markFound()}
           />
         </>
       }
@@ -88,7 +77,19 @@ export function MarkFoundSheet({ tool: cachedTool }: { tool: Tool }) {
         label="Where was it? (optional)"
         placeholder="For example, in van 3"
       />
-      <CustodyStepButton tool={tool} isDisabled={isSubmitting} />
+      {nextStep && (
+        <Button
+          label={nextStep.label}
+          variant="tinted"
+          size="regular"
+          isDisabled={isSubmitting}
+          onPress={() =>
+            markFound(() =>
+              router.replace({ pathname: nextStep.pathname, params: { toolId: tool.id } }),
+            )
+          }
+        />
+      )}
     </ToolSheet>
   );
 }

@@ -9,7 +9,10 @@ export function useActionSheet(cachedTool: Tool, hasDraft: boolean) {
   const { runAndClose, ...sheet } = useSheetSubmission(cachedTool, hasDraft);
   return {
     ...sheet,
-    submitAndClose: (input: ActionInput, describeSuccess: SuccessDescriber) =>
-      runAndClose(() => submitAction(input), describeSuccess),
+    submitAndClose: (
+      input: ActionInput,
+      describeSuccess: SuccessDescriber,
+      closeSheet?: () => void,
+    ) => runAndClose(() => submitAction(input), describeSuccess, closeSheet),
   };
 }

@@ -30,6 +30,7 @@ export function useSheetSubmission(cachedTool: Tool, hasDraft: boolean) {
   async function runAndClose(
     submit: () => Promise<SubmitOutcome>,
     describeSuccess: SuccessDescriber,
+    closeSheet = goBack,
   ) {
     if (isSubmittingRef.current) return;
     isSubmittingRef.current = true;
@@ -40,7 +41,7 @@ export function useSheetSubmission(cachedTool: Tool, hasDraft: boolean) {
     const isOpen = isOpenRef.current;
     if (isAccepted(outcome)) {
       releaseGuard();
-      if (isOpen) goBack();
+      if (isOpen) closeSheet();
       showOutcomeToast(outcome.status, describeSuccess(outcome.tool));
       return;
     }
