@@ -1,4 +1,5 @@
 import type { Tool } from '@/api/generated';
+import { formatDayAndTime } from '@/lib/dates';
 
 import { formatCount } from './text';
 
@@ -18,6 +19,10 @@ export function describeCheckInRefusal(tool: Tool, userId: string): string | nul
 
 export function describeLoanPeriod({ default_due_days: dayCount }: Tool): string | null {
   return dayCount === null ? null : `due in ${formatCount(dayCount, 'day')}`;
+}
+
+export function describeDueBack({ due_at: dueAt }: Tool, now: number): string | undefined {
+  return dueAt === null ? undefined : `Due back ${formatDayAndTime(dueAt, now)}`;
 }
 
 export function describeReturnLocation({ location }: Tool): string | null {

@@ -1,34 +1,25 @@
 import { useRef } from 'react';
 import type { ScrollView } from 'react-native';
 
-import type { Tool } from '@/api/generated';
-import { NoteField } from '@/components/forms/note-field';
-import { OpenTickets } from '@/components/tickets/open-tickets';
-import { ConditionChoice } from '@/components/tools/condition-choice';
+import { CheckOutFields } from '@/components/check-out/check-out-fields';
+import { NotWorkingFooter, type CheckOutSheetProps } from '@/components/check-out/check-out-flow';
 import { DueChip } from '@/components/tools/due-chip';
 import { RefusalSheet } from '@/components/tools/refusal-sheet';
 import { ToolSheet } from '@/components/tools/tool-sheet';
 import { WriteNotice } from '@/components/tools/write-notice';
-import { useAcceptForm } from '@/components/transfers/use-accept-form';
-import { ErrorBanner } from '@/components/ui/banner';
+import { useAcceptSheet } from '@/components/transfers/use-accept-sheet';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { ChipRow } from '@/components/ui/chip';
 
-interface AcceptTransferSheetProps {
-  tool: Tool;
-  /** Called with the note so far when the user reports a tool that is not working. */
-  onReportProblem: (note: string) => void;
-}
-
 interface AnswerButtonsProps {
-  form: ReturnType<typeof useAcceptForm>;
+  sheet: ReturnType<typeof useAcceptSheet>;
   onInvalid: () => void;
 }
 
-function AnswerButtons({ form, onInvalid }: AnswerButtonsProps) {
-  const { tool, errorMessage, isDeclining } = form;
-  const isAccepting = form.isSubmitting && !isDeclining;
+function AnswerButtons({ sheet, onInvalid }: AnswerButtonsProps) {
+  const { tool, errorMessage, isDeclining } = sheet;
+  const isAccepting = sheet.isSubmitting && !isDeclining;
   return (
     <>
       <WriteNotice toolId={tool.id} subject="A handover" errorMessage={errorMessage} />
@@ -38,34 +29,30 @@ function AnswerButtons({ form, onInvalid }: AnswerButtonsProps) {
           variant="neutral"
           isLoading={isDeclining}
           isDisabled={isAccepting}
-          onPress={form.declineOffer}
+          onPress={sheet.declineOffer}
         />
         <Button
           label="Accept tool"
           icon="checkmark-circle"
           isLoading={isAccepting}
           isDisabled={isDeclining}
-          onPress={() => form.acceptOffer(onInvalid)}
+          onPress={() => sheet.acceptOffer(onInvalid)}
         />
       </ButtonRow>
     </>
   );
 }
 
-export function AcceptTransferSheet({
-  tool: cachedTool,
-  onReportProblem,
-}: AcceptTransferSheetProps) {
+export function AcceptTransferSheet({ tool: cachedTool, onReportProblem }: CheckOutSheetProps) {
   const scrollRef = useRef<ScrollView>(null);
-  const form = useAcceptForm(cachedTool);
-  const { tool, condition, control, note } = form;
+  const sheet = useAcceptSheet(cachedTool);
+  const { tool, form } = sheet;
 
   const title = `Take over ${tool.name}`;
-  if (!form.isOnOffer) {
+  if (!sheet.isOnOffer) {
     return <RefusalSheet tool={tool} title={title} reason="No longer on offer" />;
   }
 
-  const isNotWorking = condition.field.value === 'not_working';
   return (
     <ToolSheet
       tool={tool}
@@ -73,13 +60,10 @@ export function AcceptTransferSheet({
       detail={`from ${tool.holder_name}`}
       scrollRef={scrollRef}
       footer={
-        isNotWorking ? (
-          <>
-            <ErrorBanner message="A tool that isn't working can't be handed over" />
-            <Button label="Report problem" icon="flag" onPress={() => onReportProblem(note)} />
-          </>
+        form.isNotWorking ? (
+          <NotWorkingFooter onReportProblem={() => onReportProblem(form.note)} />
         ) : (
-          <AnswerButtons form={form} onInvalid={() => scrollRef.current?.scrollToEnd()} />
+          <AnswerButtons sheet={sheet} onInvalid={() => scrollRef.current?.scrollToEnd()} />
         )
       }
     >
@@ -88,13 +72,7 @@ export function AcceptTransferSheet({
           <DueChip tool={tool} />
         </ChipRow>
       )}
-      <OpenTickets toolId={tool.id} isInForm />
-      <ConditionChoice
-        value={condition.field.value}
-        onChange={condition.field.onChange}
-        error={isNotWorking ? undefined : condition.fieldState.error?.message}
-      />
-      <NoteField control={control} name="note" />
+      <CheckOutFields toolId={tool.id} form={form} />
     </ToolSheet>
   );
 }

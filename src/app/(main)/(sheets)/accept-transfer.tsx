@@ -1,23 +1,6 @@
-import { useState } from 'react';
-
-import { ReportProblemSheet } from '@/components/problems/report-problem-sheet';
-import { ToolSheetRoute } from '@/components/tools/tool-sheet';
+import { CheckOutFlow } from '@/components/check-out/check-out-flow';
 import { AcceptTransferSheet } from '@/components/transfers/accept-transfer-sheet';
 
 export default function AcceptTransferRoute() {
-  const [problemNote, setProblemNote] = useState<string | null>(null);
-  return (
-    <ToolSheetRoute>
-      {(tool) =>
-        problemNote === null ? (
-          <AcceptTransferSheet tool={tool} onReportProblem={setProblemNote} />
-        ) : (
-          <ReportProblemSheet
-            tool={tool}
-            defaults={{ description: problemNote, severity: 'high' }}
-          />
-        )
-      }
-    </ToolSheetRoute>
-  );
+  return <CheckOutFlow sheet={AcceptTransferSheet} />;
 }

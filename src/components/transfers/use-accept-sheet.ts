@@ -1,38 +1,27 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useController, useForm, useWatch } from 'react-hook-form';
-
 import type { Tool } from '@/api/generated';
+import { useCheckOutForm } from '@/components/check-out/check-out-fields';
 import { useWriteSheet } from '@/components/tools/use-write-sheet';
 import { confirmDecline } from '@/components/transfers/use-offer-commands';
 import { useIsCommandAvailable } from '@/hooks/use-command-availability';
 import { useAcceptTransfer, useEndTransfer } from '@/hooks/use-transfers';
-import { formatDayAndTime } from '@/lib/dates';
-import { checkOutSchema } from '@/lib/field-forms';
+import { describeDueBack } from '@/lib/custody-text';
 
-function describeAcceptance({ name, due_at: dueAt }: Tool) {
-  return {
-    title: `${name} is now yours`,
-    message: dueAt ? `Due back ${formatDayAndTime(dueAt, Date.now())}` : undefined,
-  };
+function describeAcceptance(tool: Tool) {
+  return { title: `${tool.name} is now yours`, message: describeDueBack(tool, Date.now()) };
 }
 
-/** The form in which the recipient of an offer accepts or declines it. */
-export function useAcceptForm(cachedTool: Tool) {
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(checkOutSchema),
-    defaultValues: { condition: null, note: '' },
-  });
-  const condition = useController({ control, name: 'condition' });
-  const note = useWatch({ control, name: 'note' });
+/** Runs the sheet in which the recipient of an offer accepts or declines it. */
+export function useAcceptSheet(cachedTool: Tool) {
+  const form = useCheckOutForm();
   const isAvailable = useIsCommandAvailable(cachedTool, 'accept_transfer');
-  const { writeAndClose, ...sheet } = useWriteSheet(cachedTool, note !== '' && isAvailable);
+  const { writeAndClose, ...sheet } = useWriteSheet(cachedTool, form.note !== '' && isAvailable);
   const { id: toolId, offer_id: offerId } = sheet.tool;
   const acceptTransfer = useAcceptTransfer(toolId);
   const endTransfer = useEndTransfer();
 
   async function acceptOffer(onInvalid: () => void): Promise<void> {
     if (offerId === null) return;
-    await handleSubmit(
+    await form.handleSubmit(
       (values) =>
         writeAndClose(
           () => acceptTransfer.mutateAsync({ ...values, offer_id: offerId }),
@@ -52,9 +41,7 @@ export function useAcceptForm(cachedTool: Tool) {
 
   return {
     ...sheet,
-    control,
-    condition,
-    note,
+    form,
     isOnOffer: isAvailable || sheet.isSubmitting,
     isDeclining: endTransfer.isPending,
     acceptOffer,
