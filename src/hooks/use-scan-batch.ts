@@ -15,6 +15,7 @@ export function useScanBatch() {
   const { user } = useSession();
   const { submitAction } = useSubmitAction();
   const [entries, setEntries] = useState<BatchEntry[]>([]);
+  const [holder, setHolder] = useState<Colleague>();
   const [repeatedToolId, setRepeatedToolId] = useState<string | null>(null);
   // The cache shows a submitted tool as held at once, so the items are frozen until the outcome.
   const [submittedItems, setSubmittedItems] = useState<BatchItem[] | null>(null);
@@ -24,6 +25,7 @@ export function useScanBatch() {
   /** Puts `tool` first, and returns whether it was in the batch already. */
   function addTool({ id: toolId }: Tool): { isRepeat: boolean } {
     const isRepeat = items.some(({ tool }) => tool.id === toolId);
+    if (items.length === 0) setHolder(undefined);
     setRepeatedToolId(isRepeat ? toolId : null);
     setEntries((current) => {
       const condition = current.find((entry) => entry.toolId === toolId)?.condition ?? 'good';
@@ -44,7 +46,7 @@ export function useScanBatch() {
   }
 
   /** A tool stays in the batch only if it can still be returned, or could not be stored. */
-  async function checkOutItem(item: BatchItem, holder?: Colleague): Promise<BatchResult> {
+  async function checkOutItem(item: BatchItem): Promise<BatchResult> {
     const { tool } = item;
     if (item.status === 'held') return { tool, status: 'skipped', reason: item.reason };
     if (item.status !== 'ready') {
@@ -58,16 +60,19 @@ export function useScanBatch() {
   }
 
   /** Returns a result for every item, whether or not it was ready. */
-  async function checkOutItems(holder?: Colleague): Promise<BatchResult[]> {
+  async function checkOutItems(): Promise<BatchResult[]> {
     setSubmittedItems(items);
     setRepeatedToolId(null);
-    const results = await Promise.all(items.map((item) => checkOutItem(item, holder)));
+    const results = await Promise.all(items.map(checkOutItem));
     setSubmittedItems(null);
     return results;
   }
 
   return {
     items,
+    /** Who the batch is for, if not the user. It lasts until the next batch starts. */
+    holder,
+    setHolder,
     /** Set while the latest scan was of a tool that is already in the batch. */
     repeatedToolId,
     isSubmitting: submittedItems !== null,

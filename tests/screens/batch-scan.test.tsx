@@ -144,14 +144,36 @@ it('keeps the scanned tools when the actions cannot be stored', async () => {
   expect(screen.getByText('2 scanned · 2 ready')).toBeOnTheScreen();
 });
 
-it('lets an admin check the batch out to someone else', async () => {
-  await scanBothTools(admin);
+describe("an admin's batch for someone else", () => {
+  beforeEach(async () => {
+    await scanBothTools(admin);
+    await pressButton('For you, change person');
+    await pressControl('radio', /Luis Ortega/);
+  });
 
-  await pressButton('For you, change person');
-  await pressControl('radio', /Luis Ortega/);
-  await pressButton('Check out 2 tools as Good');
+  it('is checked out to that person', async () => {
+    await pressButton('Check out 2 tools as Good');
 
-  expect(app.database.listHeldTools(employee.id)).toHaveLength(2);
+    expect(app.database.listHeldTools(employee.id)).toHaveLength(2);
+  });
+
+  it('keeps its holder for a retry', async () => {
+    failStorageWrites(app);
+
+    await pressButton('Check out 2 tools as Good');
+    await pressButton('Done');
+
+    expect(screen.getByText('For Luis Ortega')).toBeOnTheScreen();
+  });
+
+  it('does not pass its holder to the next batch', async () => {
+    app.database.addTool({ qr_value: 'saw' });
+    await pressButton('Check out 2 tools as Good');
+
+    await scanLabel(app, 'saw');
+
+    expect(await screen.findByText('For you')).toBeOnTheScreen();
+  });
 });
 
 it('does not offer a tool for check-out that was just returned from the batch', async () => {

@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 
-import type { Colleague } from '@/api/generated';
 import { BatchHeader } from '@/components/batch/batch-header';
 import { BatchPanel } from '@/components/batch/batch-panel';
-import { isBatchAccepted, showBatchToast } from '@/components/batch/batch-results';
+import { isBatchAccepted } from '@/components/batch/batch-results';
 import { BatchRow } from '@/components/batch/batch-row';
 import { openScannedTool } from '@/components/scan/open-scanned-tool';
+import { showOutcomeToast } from '@/components/status/outcome-toast';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { triggerErrorHaptic } from '@/device/haptics';
@@ -32,12 +31,16 @@ export function BatchDrawer({
   onPartialResult,
 }: BatchDrawerProps) {
   const { user } = useSession();
-  const [holder, setHolder] = useState<Colleague>();
+  const { holder } = batch;
 
   async function checkOutTools() {
-    const results = await batch.checkOutItems(holder);
+    const results = await batch.checkOutItems();
     if (isBatchAccepted(results)) {
-      showBatchToast(results, 'checked out', holder && `To ${holder.display_name}`);
+      const isSynced = results.every(({ status }) => status === 'synced');
+      showOutcomeToast(isSynced ? 'synced' : 'pending', {
+        title: `${formatCount(results.length, 'tool')} checked out`,
+        message: holder && `To ${holder.display_name}`,
+      });
     } else {
       triggerErrorHaptic();
       onPartialResult(results);
@@ -56,8 +59,7 @@ export function BatchDrawer({
       header={
         <BatchHeader
           batch={batch}
-          holder={holder}
-          onHolderChange={setHolder}
+
           onTypeTag={onTypeTag}
         />
       }
@@ -83,6 +85,7 @@ function BatchButtons({ batch, onCheckOut }: { batch: ScanBatch; onCheckOut: () 
   const isMixed = readyItems.length > 0 && heldIds.length > 0;
   const isAllGood = readyItems.every(({ condition }) => condition === 'good');
   const formatToolCount = (count: number) => (isMixed ? count : formatCount(count, 'tool'));
+  const checkOutLabel = `Check out ${formatToolCount(readyItems.length)}`;
 
   function returnTools() {
     batch.updateEntries(heldIds, { isReturning: true });
@@ -101,7 +104,7 @@ function BatchButtons({ batch, onCheckOut }: { batch: ScanBatch; onCheckOut: () 
       )}
       {readyItems.length > 0 && (
         <Button
-          label={`Check out ${formatToolCount(readyItems.length)}${isAllGood && !isMixed ? ' as Good' : ''}`}
+          label={isAllGood && !isMixed ? `${checkOutLabel} as Good` : checkOutLabel}
           isLoading={batch.isSubmitting}
           onPress={onCheckOut}
         />

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { HolderButton, type HolderProps } from '@/components/check-out/holder-button';
+import { HolderButton } from '@/components/check-out/holder-button';
 import { Button } from '@/components/ui/button';
 import { showDialog } from '@/components/ui/dialog';
 import { Icon } from '@/components/ui/icon';
@@ -10,7 +10,7 @@ import { SIZE, SPACING } from '@/constants/theme';
 import type { ScanBatch } from '@/hooks/use-scan-batch';
 import { useSession } from '@/hooks/use-session';
 
-interface BatchHeaderProps extends HolderProps {
+interface BatchHeaderProps {
   batch: ScanBatch;
   onTypeTag: () => void;
 }
@@ -25,9 +25,9 @@ function confirmClear(toolCount: number): Promise<boolean> {
   });
 }
 
-export function BatchHeader({ batch, onTypeTag, ...holderProps }: BatchHeaderProps) {
+export function BatchHeader({ batch, onTypeTag }: BatchHeaderProps) {
   const { isAdmin } = useSession();
-  const { items } = batch;
+  const { items, holder } = batch;
   const readyCount = items.filter(({ status }) => status === 'ready').length;
 
   async function clearItems() {
@@ -42,11 +42,11 @@ export function BatchHeader({ batch, onTypeTag, ...holderProps }: BatchHeaderPro
   return (
     <>
       {isAdmin && readyCount > 0 ? (
-        <HolderButton {...holderProps} style={styles.title}>
+        <HolderButton holder={holder} onHolderChange={batch.setHolder} style={styles.title}>
           {title}
           <View style={styles.holder}>
             <Text variant="captionStrong" color="blue" numberOfLines={1} style={styles.holderName}>
-              For {holderProps.holder?.display_name ?? 'you'}
+              For {holder?.display_name ?? 'you'}
             </Text>
             <Icon name="chevron-down" size={14} color="blue" />
           </View>

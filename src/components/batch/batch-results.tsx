@@ -1,11 +1,10 @@
-import { showOutcomeToast } from '@/components/status/outcome-toast';
 import { ToolTile } from '@/components/tools/tool-tile';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import { PENDING_SYNC } from '@/constants/appearance';
 import type { Tone } from '@/constants/theme';
 import type { BatchResult } from '@/hooks/use-batch-results';
-import { capitalizeText, formatCount, joinDetails } from '@/lib/text';
+import { capitalizeText, joinDetails } from '@/lib/text';
 
 /** What a batch does to each tool, as it reads after a count. */
 type BatchVerb = 'checked out' | 'checked in';
@@ -36,16 +35,6 @@ export function sortResults(results: readonly BatchResult[]): BatchResult[] {
 /** "2 of 3 checked out". */
 export function summarizeResults(results: readonly BatchResult[], verb: BatchVerb): string {
   return `${results.filter(isResultAccepted).length} of ${results.length} ${verb}`;
-}
-
-/** Reports a batch in which every tool was accepted. */
-export function showBatchToast(
-  results: readonly BatchResult[],
-  verb: BatchVerb,
-  message?: string,
-): void {
-  const status = results.every((result) => result.status === 'synced') ? 'synced' : 'pending';
-  showOutcomeToast(status, { title: `${formatCount(results.length, 'tool')} ${verb}`, message });
 }
 
 export function BatchResultRow({ result, verb }: { result: BatchResult; verb: BatchVerb }) {
