@@ -1,4 +1,5 @@
 import type { Condition, Tool } from '@/api/generated';
+import { isToolMissing } from '@/lib/tool-state';
 
 import { describeCheckOutRefusal } from './custody-text';
 
@@ -13,11 +14,24 @@ export interface BatchEntry {
 export type BatchItem =
   | { status: 'ready'; tool: Tool; condition: 'good' | 'issue' }
   /** A `held` tool is the user's own, and can be returned. */
-  | { status: 'held' | 'unavailable' | 'not_working'; tool: Tool; reason: string };
+  | {
+      status: 'held' | 'unavailable' | 'not_working';
+      tool: Tool;
+      reason: string;
+      hint?: string | null;
+    };
+
+/** The command that a single scan would offer for a tool that cannot be checked out. */
+function describeOtherCommand(tool: Tool, userId: string): string | null {
+  if (isToolMissing(tool)) return 'Missing · tap to mark as found';
+  return tool.offer_recipient_id === userId ? 'Offered to you · tap to accept' : null;
+}
 
 function createBatchItem(tool: Tool, condition: Condition, userId: string): BatchItem {
   const reason = describeCheckOutRefusal(tool, userId);
-  if (reason) return { status: tool.holder_id === userId ? 'held' : 'unavailable', tool, reason };
+  if (reason && tool.holder_id === userId) return { status: 'held', tool, reason };
+  if (reason)
+    return { status: 'unavailable', tool, reason, hint: describeOtherCommand(tool, userId) };
   if (condition === 'not_working') return { status: condition, tool, reason: 'Not working' };
   return { status: 'ready', tool, condition };
 }

@@ -8,6 +8,7 @@ import {
   pressRepeatedly,
   scanLabel,
 } from '../support/field-steps';
+import { buildOffer } from '../support/loan-scenario';
 import {
   advanceTime,
   createTestApp,
@@ -108,6 +109,25 @@ it('says why a tool is blocked as soon as it is scanned', async () => {
 
   expect(screen.getByText('This tool needs repair')).toBeOnTheScreen();
   expect(screen.getByText('2 scanned · 1 ready')).toBeOnTheScreen();
+});
+
+it("offers to mark a colleague's missing tool as found", async () => {
+  const missingSince = new Date().toISOString();
+  app.database.saveTool({ ...checkOutOnServer(app, level, admin), missing_since: missingSince });
+  await scanBothTools();
+
+  await pressButton('Missing · tap to mark as found');
+
+  expect(app.getPathname()).toBe('/mark-found');
+});
+
+it('leads the recipient of an offered tool to the handover', async () => {
+  app.database.saveTool({ ...checkOutOnServer(app, level, admin), ...buildOffer(employee) });
+  await scanBothTools();
+
+  await pressButton('Offered to you · tap to accept');
+
+  expect(app.getPathname()).toBe('/accept-transfer');
 });
 
 it('accounts for a tool that someone else took after it was scanned', async () => {

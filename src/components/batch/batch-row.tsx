@@ -36,7 +36,7 @@ export function BatchRow({ item, isRepeated, onPress, onRemove }: BatchRowProps)
           subtitle: joinDetails(tool.asset_tag, describeLoanPeriod(tool)),
           trailing: <ConditionChip condition={item.condition} />,
         }
-      : { subtitle: item.reason, subtitleTone: tone };
+      : { subtitle: item.hint ?? item.reason, subtitleTone: tone };
   return (
     <View style={[styles.row, isRepeated && styles.highlighted]}>
       <Pressable
