@@ -18,21 +18,27 @@ export const TOOL_STATUSES: Record<ToolStatus | 'missing', Appearance> = {
   missing: { label: 'Missing', icon: 'help-circle', tone: 'red' },
 };
 
-export const CONDITIONS: Record<Condition, Appearance & { description: string }> = {
+export const CONDITIONS: Record<
+  Condition,
+  Appearance & { shortLabel: string; description: string }
+> = {
   good: {
     label: 'Good',
+    shortLabel: 'Good',
     description: 'Works as it should',
     icon: 'checkmark-circle',
     tone: 'green',
   },
   issue: {
     label: 'Usable with issue',
+    shortLabel: 'With issue',
     description: 'Works, but needs attention',
     icon: 'warning',
     tone: 'amber',
   },
   not_working: {
     label: 'Not working',
+    shortLabel: 'Not working',
     description: 'Broken or unsafe to use',
     icon: 'close-circle',
     tone: 'red',

@@ -69,11 +69,11 @@ export function BatchRow({ item, isRepeated, onPress, onRemove }: BatchRowProps)
 function ConditionChip({ condition }: { condition: 'good' | 'issue' }) {
   const theme = useTheme();
   const styles = useStyles();
-  const { label, tone } = CONDITIONS[condition];
+  const { shortLabel, tone } = CONDITIONS[condition];
   return (
     <View style={[styles.chip, { backgroundColor: theme.tint[tone] }]}>
       <Text variant="chip" color={tone}>
-        {condition === 'issue' ? 'Issue' : label}
+        {shortLabel}
       </Text>
       <Icon name="chevron-down" size={14} color={tone} />
     </View>

@@ -7,7 +7,7 @@ import { RadioButton } from '@/components/forms/radio-button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { CONDITIONS } from '@/constants/appearance';
-import { RADIUS, SIZE, SPACING } from '@/constants/theme';
+import { RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 const CHOICES = (['good', 'issue', 'not_working'] as const).map((value) => ({
@@ -34,7 +34,7 @@ export function ConditionTiles({ value, onChange }: Omit<ConditionChoiceProps, '
   const { foreground, tint, divider } = useTheme();
   return (
     <View role="radiogroup" aria-label="Condition" style={styles.tiles}>
-      {CHOICES.map(({ value: condition, label, icon, tone }) => (
+      {CHOICES.map(({ value: condition, label, shortLabel, icon, tone }) => (
         <RadioButton
           key={condition}
           label={label}
@@ -49,7 +49,7 @@ export function ConditionTiles({ value, onChange }: Omit<ConditionChoiceProps, '
         >
           <Icon name={icon} size={22} color={tone} />
           <Text variant="captionStrong" align="center">
-            {label}
+            {shortLabel}
           </Text>
         </RadioButton>
       ))}
@@ -58,10 +58,9 @@ export function ConditionTiles({ value, onChange }: Omit<ConditionChoiceProps, '
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  tiles: { flexDirection: 'row', gap: 6 },
   tile: {
-    flexGrow: 1,
-    minWidth: SIZE.mainButton,
+    flex: 1,
     minHeight: 60,
     alignItems: 'center',
     justifyContent: 'center',

@@ -16,7 +16,7 @@ function listFacts(tool: Tool, now: number): [label: string, value: string | nul
     ['Due back', dueAt && capitalizeText(formatDayAndTime(dueAt, now))],
     ['Loan period', dueDays && !tool.holder_id ? formatCount(dueDays, 'day') : null],
     ['Location', tool.location],
-    ['Last condition', condition ? CONDITIONS[condition].label : 'Not checked yet'],
+    ['Last condition', condition ? CONDITIONS[condition].label : 'Not checked'],
     ['Manufacturer', tool.manufacturer],
     ['Model', tool.model],
     ['Serial number', tool.serial_number],
@@ -48,5 +48,6 @@ export function ToolFacts({ tool }: { tool: Tool }) {
 const styles = StyleSheet.create({
   container: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
   facts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
-  fact: { width: '50%', paddingRight: SPACING.sm },
+  // A long value takes a line of its own.
+  fact: { minWidth: '50%', maxWidth: '100%', paddingRight: SPACING.sm },
 });
