@@ -22,7 +22,7 @@ test('my tools: held, handover, offline and history', async ({
 
   await phone.goOffline();
   await page.getByRole('searchbox').fill('Zebedee');
-  await expect(page.getByText('Nobody by that name')).toBeVisible();
+  await expect(page.getByText('No matching colleagues')).toBeVisible();
   await captureScreen('hand-over-offline-no-matches');
 });
 

@@ -5,24 +5,31 @@ import { ReturnStep } from '@/components/check-in/return-step';
 import { ReturnSummary } from '@/components/check-in/return-summary';
 import { goBack } from '@/components/nav/go-back';
 import { Header } from '@/components/nav/header';
-import { LoadFallback } from '@/components/status/load-fallback';
+import { ToolCacheGate } from '@/components/status/tool-cache-gate';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen, ScreenBody } from '@/components/ui/screen';
 import { useBatchResults } from '@/hooks/use-batch-results';
 import { useSession } from '@/hooks/use-session';
-import { useSyncNow, useSyncStatus } from '@/hooks/use-sync-status';
+import { useSyncStatus } from '@/hooks/use-sync-status';
 import { useTools } from '@/hooks/use-tools';
 
 /** Returns the user's tools one after another: all, or those in the comma-separated `toolIds`. */
 export default function ReturnAllScreen() {
-  const { isFirstLoad, loadError } = useSyncStatus();
-  const { mutateAsync: syncNow } = useSyncNow();
-  if (!isFirstLoad) return <ReturnFlow />;
+  return useSyncStatus().isFirstLoad ? <NothingToReturn /> : <ReturnFlow />;
+}
+
+function NothingToReturn() {
   return (
     <Screen>
       <Header title="Return all" onBack={goBack} />
       <ScreenBody>
-        <LoadFallback subject="your tools" error={loadError} onRetry={syncNow} />
+        <ToolCacheGate subject="your tools">
+          <EmptyState
+            icon="briefcase-outline"
+            title="Nothing to return"
+            message="Tools that you check out can be returned here in one go."
+          />
+        </ToolCacheGate>
       </ScreenBody>
     </Screen>
   );
@@ -36,18 +43,7 @@ function ReturnFlow() {
   const [results, setResults] = useBatchResults();
   const tool = tools[results.length];
 
-  if (tools.length === 0) {
-    return (
-      <Screen>
-        <Header title="Return all" onBack={goBack} />
-        <EmptyState
-          icon="briefcase-outline"
-          title="Nothing to return"
-          message="Tools that you check out can be returned here in one go."
-        />
-      </Screen>
-    );
-  }
+  if (tools.length === 0) return <NothingToReturn />;
   if (!tool) return <ReturnSummary results={results} />;
   return (
     <ReturnStep

@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 import type { Colleague } from '@/api/generated';
 import { SearchField } from '@/components/forms/search-field';
 import { LoadFallback } from '@/components/status/load-fallback';
+import { NoMatches } from '@/components/status/no-matches';
 import { Avatar } from '@/components/ui/avatar';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Icon } from '@/components/ui/icon';
@@ -61,12 +62,7 @@ export function ColleagueList({ selectedId, onSelect, includesSelf = false }: Co
           <ColleagueRow colleague={item} isSelected={item.id === selectedId} onSelect={onSelect} />
         )}
         ListEmptyComponent={
-          <EmptyState
-            icon="search"
-            tone="grey"
-            title="Nobody by that name"
-            message="Check the spelling and try again."
-          />
+          <NoMatches subject="colleagues" message="Check the spelling and try again." />
         }
       />
     </>

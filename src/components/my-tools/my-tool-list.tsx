@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Tool } from '@/api/generated';
 import { ToolCard } from '@/components/my-tools/tool-card';
-import { LoadFallback } from '@/components/status/load-fallback';
+import { ToolCacheGate } from '@/components/status/tool-cache-gate';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { CardList } from '@/components/ui/list';
 import { ScreenBody, ScreenFooter } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { SPACING } from '@/constants/theme';
-import { useSyncNow, useSyncStatus } from '@/hooks/use-sync-status';
+import { useSyncNow } from '@/hooks/use-sync-status';
 import { isToolMissing } from '@/lib/tool-state';
 
 interface MyToolListProps {
@@ -44,17 +44,14 @@ function Offers({ heldTools, offeredTools }: MyToolListProps) {
 }
 
 export function MyToolList({ heldTools, offeredTools }: MyToolListProps) {
-  const { isFirstLoad, loadError } = useSyncStatus();
   const { mutateAsync: syncNow } = useSyncNow();
 
   if (heldTools.length + offeredTools.length === 0) {
     return (
       <ScreenBody onRefresh={syncNow}>
-        {isFirstLoad ? (
-          <LoadFallback subject="your tools" error={loadError} onRetry={syncNow} />
-        ) : (
+        <ToolCacheGate subject="your tools">
           <NoHeldTools />
-        )}
+        </ToolCacheGate>
       </ScreenBody>
     );
   }

@@ -3,8 +3,8 @@ import { ActivityIndicator } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
 import { PickerSheet } from '@/components/nav/picker-sheet';
+import { NoMatches } from '@/components/status/no-matches';
 import { ErrorBanner } from '@/components/ui/banner';
-import { EmptyState } from '@/components/ui/empty-state';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
@@ -79,12 +79,7 @@ export function TimeZonePicker({ onClose }: { onClose: () => void }) {
         />
       )}
       emptyState={
-        <EmptyState
-          icon="search"
-          tone="grey"
-          title="No matching time zones"
-          message="Try your country, or the nearest big city."
-        />
+        <NoMatches subject="time zones" message="Try your country, or the nearest big city." />
       }
       footer={error && <ErrorBanner message={getErrorMessage(error)} />}
       onClose={onClose}
