@@ -1,4 +1,5 @@
 import type { OpenTicket } from '@/api/generated';
+import { Field } from '@/components/forms/field';
 import { openTicket } from '@/components/tickets/open-ticket';
 import { Chip } from '@/components/ui/chip';
 import { Row } from '@/components/ui/row';
