@@ -22,13 +22,16 @@ def get_settings() -> Settings:
     return settings
 
 
-def get_engine() -> Engine:
-    """Give GET requests their own pool, so that a crowd of them cannot starve the writes.
+def is_read_request() -> bool:
+    return has_request_context() and request.method == "GET"
 
-    It opens no transactions, which saves two round trips a request.
+
+def get_engine() -> Engine:
+    """Give reads their own pool, so that a crowd of them cannot starve the writes.
+
+    Its connections open no transactions, which saves two round trips a request.
     """
-    is_read = has_request_context() and request.method == "GET"
-    engine: Engine = current_app.extensions["read_engine" if is_read else "engine"]
+    engine: Engine = current_app.extensions["read_engine" if is_read_request() else "engine"]
     return engine
 
 

@@ -63,3 +63,8 @@ def test_oversized_socket_message_is_cut_off_before_it_ends(deployment, admin):
 
     with closing(socket), pytest.raises(ConnectionError):
         send_unfinished_message(socket, megabytes=32)
+
+
+def test_socket_compression_is_declined(deployment, admin):
+    with closing(SocketClient(deployment.port, admin.token)) as socket:
+        assert "sec-websocket-extensions" not in socket.connection.getheaders()

@@ -8,7 +8,7 @@ from werkzeug.datastructures import ImmutableMultiDict
 from werkzeug.utils import cached_property
 
 from pegboard.errors import ErrorCode, ForbiddenError, UnauthenticatedError
-from pegboard.extensions import get_engine
+from pegboard.extensions import get_engine, get_session, is_read_request
 from pegboard.services.auth import tokens
 from pegboard.services.auth.tokens import Identity
 from pegboard.services.context import ActingUser
@@ -74,6 +74,11 @@ def _load_user(request: Request) -> _LoginUser | None:
     authorization = request.authorization
     if authorization is None or authorization.type != "bearer" or not authorization.token:
         return None
-    # The connection is released here, so that a slow upload does not hold on to it.
+    if is_read_request():
+        # A read keeps this connection, or it would queue for the pool a second time.
+        return _LoginUser(
+            tokens.authenticate_token(get_session().connection(), authorization.token)
+        )
+    # A write releases it, since its body may be slow to arrive.
     with get_engine().connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
         return _LoginUser(tokens.authenticate_token(connection, authorization.token))
