@@ -16,6 +16,10 @@ export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+export function formatUserName(name: string, isCurrentUser: boolean): string {
+  return isCurrentUser ? `${name} (you)` : name;
+}
+
 /** The first letters of the first and the last word of `name`. */
 export function getInitials(name: string): string {
   // Array.from splits by code point, which keeps a surrogate pair whole.

@@ -1,20 +1,18 @@
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import type { Colleague } from '@/api/generated';
+import { RadioRow } from '@/components/forms/radio-row';
 import { SearchField } from '@/components/forms/search-field';
 import { LoadFallback } from '@/components/status/load-fallback';
 import { NoMatches } from '@/components/status/no-matches';
 import { Avatar } from '@/components/ui/avatar';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Icon } from '@/components/ui/icon';
 import { RowList } from '@/components/ui/list';
-import { Row } from '@/components/ui/row';
 import { ScreenBody, ScreenToolbar } from '@/components/ui/screen';
-import { triggerSelectionHaptic } from '@/device/haptics';
 import { useColleagues } from '@/hooks/use-colleagues';
 import { useSession } from '@/hooks/use-session';
 import { createTextMatcher, foldText } from '@/lib/search-text';
+import { formatUserName } from '@/lib/text';
 
 export interface ColleagueListProps {
   selectedId: string | undefined;
@@ -59,42 +57,19 @@ export function ColleagueList({ selectedId, onSelect, includesSelf = false }: Co
         scrollResetKey={query}
         data={colleagues.filter((colleague) => matchesQuery(foldText(colleague.display_name)))}
         renderItem={({ item }) => (
-          <ColleagueRow colleague={item} isSelected={item.id === selectedId} onSelect={onSelect} />
+          <RadioRow
+            leading={
+              <Avatar name={item.display_name} tone={item.id === selectedId ? 'blue' : 'grey'} />
+            }
+            title={formatUserName(item.display_name, item.id === user.id)}
+            isSelected={item.id === selectedId}
+            onSelect={() => onSelect(item)}
+          />
         )}
         ListEmptyComponent={
           <NoMatches subject="colleagues" message="Check the spelling and try again." />
         }
       />
     </>
-  );
-}
-
-interface ColleagueRowProps extends Pick<ColleagueListProps, 'onSelect'> {
-  colleague: Colleague;
-  isSelected: boolean;
-}
-
-function ColleagueRow({ colleague, isSelected, onSelect }: ColleagueRowProps) {
-  const { user } = useSession();
-  const name = colleague.display_name;
-  return (
-    <Row
-      role="radio"
-      aria-checked={isSelected}
-      leading={<Avatar name={name} tone={isSelected ? 'blue' : 'grey'} />}
-      title={colleague.id === user.id ? `${name} (you)` : name}
-      trailing={
-        <Icon
-          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-          size={24}
-          color={isSelected ? 'blue' : 'muted'}
-        />
-      }
-      onPress={() => {
-        triggerSelectionHaptic();
-        Keyboard.dismiss();
-        onSelect(colleague);
-      }}
-    />
   );
 }

@@ -1,11 +1,10 @@
 import { View } from 'react-native';
 
 import type { ImportColumn } from '@/api/generated';
+import { RadioRow } from '@/components/forms/radio-row';
 import type { FieldDescription } from '@/components/imports/import-fields';
 import { OverlaySheet } from '@/components/nav/sheet';
 import { Button } from '@/components/ui/button';
-import { Icon } from '@/components/ui/icon';
-import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Text } from '@/components/ui/text';
 import { Tile } from '@/components/ui/tile';
@@ -66,9 +65,7 @@ interface ColumnRowProps {
 function ColumnRow({ column, isSelected, onPress }: ColumnRowProps) {
   const tone = isSelected ? 'blue' : 'grey';
   return (
-    <Row
-      role="radio"
-      aria-checked={isSelected}
+    <RadioRow
       leading={
         <Tile tone={tone}>
           <Text variant="subheading" color={tone} allowFontScaling={false}>
@@ -78,8 +75,8 @@ function ColumnRow({ column, isSelected, onPress }: ColumnRowProps) {
       }
       title={getColumnTitle(column)}
       subtitle={formatSampleValues(column)}
-      trailing={isSelected ? <Icon name="checkmark" size={22} color="blue" /> : null}
-      onPress={onPress}
+      isSelected={isSelected}
+      onSelect={onPress}
     />
   );
 }

@@ -1,18 +1,15 @@
 import { useState } from 'react';
-import { ActivityIndicator } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
+import { RadioRow } from '@/components/forms/radio-row';
 import { PickerSheet } from '@/components/nav/picker-sheet';
 import { NoMatches } from '@/components/status/no-matches';
 import { ErrorBanner } from '@/components/ui/banner';
-import { Icon } from '@/components/ui/icon';
-import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { Tile } from '@/components/ui/tile';
 import { showToast } from '@/components/ui/toast';
 import { useUpdateOrganisation } from '@/hooks/use-auth';
 import { useSession } from '@/hooks/use-session';
-import { useTheme } from '@/hooks/use-theme';
 import { getDeviceTimeZone } from '@/lib/dates';
 import { findTimeZone, searchTimeZones, type TimeZoneOption } from '@/lib/time-zones';
 
@@ -23,14 +20,11 @@ interface TimeZoneRowProps {
   onSelect: () => void;
 }
 
-function TimeZoneRow({ zone, isSelected, isSaving, onSelect }: TimeZoneRowProps) {
-  const theme = useTheme();
-  const tone = isSelected ? 'blue' : 'grey';
-  const tick = isSelected && <Icon name="checkmark" size={22} color="blue" />;
+function TimeZoneRow({ zone, ...rowProps }: TimeZoneRowProps) {
+  const tone = rowProps.isSelected ? 'blue' : 'grey';
   return (
-    <Row
-      role="radio"
-      aria-checked={isSelected}
+    <RadioRow
+      {...rowProps}
       leading={
         <Tile tone={tone}>
           <Text variant="captionStrong" color={tone} allowFontScaling={false}>
@@ -40,8 +34,6 @@ function TimeZoneRow({ zone, isSelected, isSaving, onSelect }: TimeZoneRowProps)
       }
       title={zone.city}
       subtitle={zone.description}
-      trailing={isSaving ? <ActivityIndicator aria-label="Saving" color={theme.accent} /> : tick}
-      onPress={onSelect}
     />
   );
 }

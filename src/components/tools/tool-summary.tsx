@@ -8,6 +8,7 @@ import { IconTile } from '@/components/ui/tile';
 import { useNow } from '@/hooks/use-now';
 import { useSession } from '@/hooks/use-session';
 import { formatDayAndTime } from '@/lib/dates';
+import { formatUserName } from '@/lib/text';
 import { getToolAppearance } from '@/lib/tool-display';
 
 function describeUnheldTool(tool: Tool, now: number): { title: string; subtitle: string } {
@@ -43,7 +44,7 @@ function CustodyRow({ tool }: { tool: Tool }) {
     <ToolStatusRow
       tool={tool}
       leading={<Avatar name={tool.holder_name} />}
-      title={tool.holder_id === user.id ? `${tool.holder_name} (you)` : tool.holder_name}
+      title={formatUserName(tool.holder_name, tool.holder_id === user.id)}
       subtitle={`Since ${formatDayAndTime(tool.checked_out_at, now)}`}
     />
   );
