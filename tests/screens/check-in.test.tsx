@@ -139,6 +139,17 @@ describe('a faulty return', () => {
     expect(screen.getByRole('radio', { name: 'High' })).toBeChecked();
   });
 
+  it('asks before discarding a report whose return photo was removed', async () => {
+    await openProblemStep('Not working');
+    await fillField('Title', 'Trigger is stuck');
+    await pressButton('Back');
+    await pressButton('Remove photo 1');
+
+    await pressButton('Close');
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+
   it('opens no ticket if the user goes back and chooses Good', async () => {
     await openProblemStep('Not working');
     await pressButton('Damaged cord');

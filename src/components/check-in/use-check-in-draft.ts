@@ -45,6 +45,7 @@ export function useCheckInDraft({ toolId, isForced, defaultCondition }: CheckInD
   const isFaulty = recordsCondition && condition !== null && condition !== 'good';
 
   function selectCondition(selected: Condition) {
+    if (selected === condition) return;
     setValue('condition', selected, { shouldValidate: true });
     problemForm.setValue('severity', selected === 'not_working' ? 'high' : 'medium');
   }
@@ -74,7 +75,7 @@ export function useCheckInDraft({ toolId, isForced, defaultCondition }: CheckInD
     problemControl: problemForm.control,
     photoUris,
     condition,
-    isEmpty: photoUris.length === 0 && note === '',
+    isEmpty: photoUris.length === 0 && note === '' && !problemForm.hasDraft,
     recordsCondition,
     isProblemStep,
     hasNextStep: isFaulty && !isProblemStep,

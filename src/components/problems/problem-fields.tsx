@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useController, useForm, type Control } from 'react-hook-form';
+import { useController, useForm, useWatch, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import type { Severity } from '@/api/generated';
@@ -35,12 +35,15 @@ const SEVERITY_HINTS: Record<Severity, string> = {
 };
 
 export function useProblemForm(defaults?: Partial<ProblemValues>) {
-  return useForm<ProblemValues>({
+  const { control, handleSubmit, setValue, reset } = useForm<ProblemValues>({
     resolver: zodResolver(problemSchema),
     defaultValues: { title: '', description: '', severity: 'medium', photoUris: [], ...defaults },
     // The keyboard would cover the one-tap titles.
     shouldFocusError: false,
   });
+  const values = useWatch({ control, name: ['title', 'description', 'photoUris'] });
+  const hasDraft = values.some((value) => value.length > 0);
+  return { control, handleSubmit, setValue, reset, hasDraft };
 }
 
 interface ProblemFieldsProps {

@@ -1,5 +1,4 @@
 import { useRef } from 'react';
-import { useWatch } from 'react-hook-form';
 import type { ScrollView } from 'react-native';
 
 import type { Tool } from '@/api/generated';
@@ -22,9 +21,7 @@ export function describeReport({ name, status }: Tool) {
 
 export function ReportProblemSheet({ tool, defaults }: ReportProblemSheetProps) {
   const scrollRef = useRef<ScrollView>(null);
-  const { control, handleSubmit } = useProblemForm(defaults);
-  const draft = useWatch({ control, name: ['title', 'description', 'photoUris'] });
-  const hasDraft = draft.some((value) => value.length > 0);
+  const { control, handleSubmit, hasDraft } = useProblemForm(defaults);
   const { isSubmitting, errorMessage, submitAndClose } = useActionSheet(tool, hasDraft);
 
   function submitReport({ photoUris, ...payload }: ProblemValues) {
