@@ -9,7 +9,7 @@ import { coalesceCalls } from '@/lib/coalesce';
 import { searchTools } from '@/lib/tool-search';
 import { reconcileReminders } from '@/sync/reconcile-reminders';
 
-function listToolsToRemindOf({ status, session }: AuthState): Tool[] {
+function listReminderTools({ status, session }: AuthState): Tool[] {
   if (status !== 'signed_in' || !session?.account.user.reminders_enabled) return [];
   const { toolEntries } = session.engine.store.getState();
   return searchTools(toolEntries, { holderId: session.account.user.id }, Date.now());
@@ -25,7 +25,7 @@ export function useReminderSync(): void {
   const { status, session } = useStore(store);
   const [syncReminders] = useState(() =>
     coalesceCalls(() =>
-      reconcileReminders(services, listToolsToRemindOf(store.getState())).catch((error: unknown) =>
+      reconcileReminders(services, listReminderTools(store.getState())).catch((error: unknown) =>
         console.warn('Could not update the scheduled reminders', error),
       ),
     ),

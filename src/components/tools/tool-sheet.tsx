@@ -5,11 +5,10 @@ import type { Tool } from '@/api/generated';
 import { BackButton } from '@/components/nav/back-button';
 import { goBack } from '@/components/nav/go-back';
 import { Sheet } from '@/components/nav/sheet';
-import { LoadFallback } from '@/components/status/load-fallback';
+import { ToolCacheGate } from '@/components/status/tool-cache-gate';
 import { ToolTile } from '@/components/tools/tool-tile';
 import { EmptyState } from '@/components/ui/empty-state';
 import { useCompactLayout } from '@/hooks/use-compact-layout';
-import { useSyncNow, useSyncStatus } from '@/hooks/use-sync-status';
 import { useTool } from '@/hooks/use-tools';
 import { joinDetails } from '@/lib/text';
 
@@ -47,26 +46,17 @@ export function ToolSheet({ tool, detail, onBack, ...sheetProps }: ToolSheetProp
 export function ToolSheetRoute({ children }: { children: (tool: Tool) => ReactNode }) {
   const { toolId } = useLocalSearchParams<{ toolId?: string }>();
   const tool = useTool(toolId);
-  const { isFirstLoad, loadError } = useSyncStatus();
-  const { mutateAsync: syncNow } = useSyncNow();
   if (tool) return children(tool);
   return (
     <Sheet title="Tool" onClose={goBack}>
-      {isFirstLoad ? (
-        <LoadFallback
-          subject="this tool"
-          error={loadError}
-          onRetry={syncNow}
-          skeletonRowCount={3}
-        />
-      ) : (
+      <ToolCacheGate subject="this tool" skeletonRowCount={3}>
         <EmptyState
           icon="help-circle-outline"
           tone="grey"
           title="Can't find this tool"
           message="Scan its label, or look for it in Tools."
         />
-      )}
+      </ToolCacheGate>
     </Sheet>
   );
 }
