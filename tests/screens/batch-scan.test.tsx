@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { CurrentUser, Tool } from '@/api/generated';
 
+import { createCrewScenario } from '../support/crew-scenario';
 import {
   checkOutOnServer,
   failStorageWrites,
@@ -11,7 +12,6 @@ import {
 import { buildOffer } from '../support/loan-scenario';
 import {
   advanceTime,
-  createTestApp,
   fillField,
   pressButton,
   pressControl,
@@ -25,10 +25,7 @@ let drill: Tool;
 let level: Tool;
 
 beforeEach(() => {
-  app = createTestApp();
-  admin = app.database.addUser({ display_name: 'Dana Reyes', role: 'admin' });
-  employee = app.database.addUser({ display_name: 'Luis Ortega' });
-  drill = app.database.addTool({ name: 'Impact Drill', asset_tag: 'D-01', qr_value: 'drill' });
+  ({ app, admin, employee, drill } = createCrewScenario());
   level = app.database.addTool({ name: 'Laser Level', asset_tag: 'M-03', qr_value: 'level' });
 });
 

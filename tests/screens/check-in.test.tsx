@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { CurrentUser, Tool } from '@/api/generated';
 
+import { createCrewScenario } from '../support/crew-scenario';
 import {
   addPhoto,
   checkOutOnServer,
@@ -11,7 +12,6 @@ import {
 } from '../support/field-steps';
 import {
   advanceTime,
-  createTestApp,
   fillField,
   pressButton,
   pressControl,
@@ -24,10 +24,8 @@ let employee: CurrentUser;
 let drill: Tool;
 
 beforeEach(() => {
-  app = createTestApp();
-  admin = app.database.addUser({ display_name: 'Dana Reyes', role: 'admin' });
-  employee = app.database.addUser({ display_name: 'Luis Ortega' });
-  drill = checkOutOnServer(app, app.database.addTool({ name: 'Impact Drill' }), employee);
+  ({ app, admin, employee, drill } = createCrewScenario());
+  checkOutOnServer(app, drill, employee);
 });
 
 function openSheet(user = employee) {

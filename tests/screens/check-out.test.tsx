@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { CurrentUser, Tool } from '@/api/generated';
 
+import { createCrewScenario } from '../support/crew-scenario';
 import {
   checkOutOnServer,
   deliverServerChanges,
@@ -10,7 +11,6 @@ import {
 } from '../support/field-steps';
 import {
   advanceTime,
-  createTestApp,
   fillField,
   pressButton,
   pressControl,
@@ -25,10 +25,7 @@ let employee: CurrentUser;
 let drill: Tool;
 
 beforeEach(() => {
-  app = createTestApp();
-  admin = app.database.addUser({ display_name: 'Dana Reyes', role: 'admin' });
-  employee = app.database.addUser({ display_name: 'Luis Ortega' });
-  drill = app.database.addTool({ name: 'Impact Drill', default_due_days: 3 });
+  ({ app, admin, employee, drill } = createCrewScenario());
 });
 
 async function openSheet(user = employee) {

@@ -4,6 +4,7 @@ import type { CurrentUser, Tool } from '@/api/generated';
 import { getQueuePrefix } from '@/db/storage-keys';
 
 import { Refusal } from '../../dev/fake-api/refusal';
+import { checkOutOnServer } from '../support/field-steps';
 import { storeQueuedAction } from '../support/queued-actions';
 import { advanceTime, createTestApp, pressButton, type TestApp } from '../support/render-app';
 
@@ -32,11 +33,6 @@ function queueFaultyCheckIn(checkoutId: string) {
     user,
     tool: { ...drill, checkout_id: checkoutId },
   });
-}
-
-function checkOutAsColleague() {
-  const colleague = app.database.addUser({ display_name: 'Sam Okafor' });
-  app.fakeApi.applyAction({ ...CHECK_OUT, user: colleague, toolId: drill.id });
 }
 
 it('says so when nothing is waiting', async () => {
@@ -125,7 +121,7 @@ describe('a refused check-out', () => {
   let checkoutId: string;
 
   beforeEach(async () => {
-    checkOutAsColleague();
+    checkOutOnServer(app, drill, app.database.addUser({ display_name: 'Sam Okafor' }));
     checkoutId = (await queueCheckOut()).client_id;
   });
 

@@ -2,23 +2,16 @@ import { screen } from '@testing-library/react-native';
 
 import type { CurrentUser, Tool } from '@/api/generated';
 
-import { addPhoto } from '../support/field-steps';
-import {
-  createTestApp,
-  fillField,
-  pressButton,
-  pressControl,
-  type TestApp,
-} from '../support/render-app';
+import { createCrewScenario } from '../support/crew-scenario';
+import { addPhoto, reportProblemOnServer } from '../support/field-steps';
+import { fillField, pressButton, pressControl, type TestApp } from '../support/render-app';
 
 let app: TestApp;
 let employee: CurrentUser;
 let drill: Tool;
 
 beforeEach(() => {
-  app = createTestApp();
-  employee = app.database.addUser();
-  drill = app.database.addTool({ name: 'Impact Drill' });
+  ({ app, employee, drill } = createCrewScenario());
 });
 
 it('opens a ticket with every field', async () => {
@@ -51,8 +44,7 @@ it.each([' ab ', '🔥🔥'])('rejects the title "%s" as too short', async (titl
 });
 
 it.each(['/report-problem', '/check-out'])("shows the tool's open tickets in %s", async (path) => {
-  const payload = { title: 'Loose handle', description: '', severity: 'low' } as const;
-  app.fakeApi.applyAction({ kind: 'report_problem', toolId: drill.id, user: employee, payload });
+  reportProblemOnServer(app, drill, employee, { title: 'Loose handle', severity: 'low' });
 
   await app.renderApp(employee, `${path}?toolId=${drill.id}`);
 

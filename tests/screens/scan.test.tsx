@@ -3,10 +3,10 @@ import dayjs from 'dayjs';
 
 import type { CurrentUser, Tool } from '@/api/generated';
 
+import { createCrewScenario } from '../support/crew-scenario';
 import { checkOutOnServer, scanLabel } from '../support/field-steps';
 import {
   advanceTime,
-  createTestApp,
   fillField,
   pressButton,
   pressControl,
@@ -19,10 +19,7 @@ let employee: CurrentUser;
 let drill: Tool;
 
 beforeEach(() => {
-  app = createTestApp();
-  admin = app.database.addUser({ display_name: 'Dana Reyes', role: 'admin' });
-  employee = app.database.addUser({ display_name: 'Luis Ortega' });
-  drill = app.database.addTool({ name: 'Impact Drill', asset_tag: 'D-01', qr_value: 'drill' });
+  ({ app, admin, employee, drill } = createCrewScenario());
 });
 
 describe('a known label', () => {

@@ -2,9 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import type { CurrentUser, Ticket, Tool } from '@/api/generated';
 
+import { createCrewScenario } from '../support/crew-scenario';
+import { reportProblemOnServer } from '../support/field-steps';
 import {
   advanceTime,
-  createTestApp,
   fillField,
   pressButton,
   pressControl,
@@ -18,9 +19,7 @@ let drill: Tool;
 let ticket: Ticket;
 
 function addHighTicket(title: string): Ticket {
-  const payload = { title, description: 'It smells burnt.', severity: 'high' } as const;
-  app.fakeApi.applyAction({ kind: 'report_problem', toolId: drill.id, user: reporter, payload });
-  return app.database.tickets.at(-1)!;
+  return reportProblemOnServer(app, drill, reporter, { title, description: 'It smells burnt.' });
 }
 
 function renderTicket(user: CurrentUser) {
@@ -28,10 +27,7 @@ function renderTicket(user: CurrentUser) {
 }
 
 beforeEach(() => {
-  app = createTestApp();
-  admin = app.database.addUser({ display_name: 'Dana Reyes', role: 'admin' });
-  reporter = app.database.addUser({ display_name: 'Luis Ortega' });
-  drill = app.database.addTool({ name: 'Impact Drill' });
+  ({ app, admin, employee: reporter, drill } = createCrewScenario());
   ticket = addHighTicket('Damaged cord');
 });
 

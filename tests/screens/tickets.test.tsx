@@ -3,14 +3,10 @@ import { screen } from '@testing-library/react-native';
 import type { CurrentUser, TicketStatus, Tool } from '@/api/generated';
 
 import { Refusal } from '../../dev/fake-api/refusal';
+import { createCrewScenario } from '../support/crew-scenario';
+import { reportProblemOnServer } from '../support/field-steps';
 import { storeQueuedAction } from '../support/queued-actions';
-import {
-  advanceTime,
-  createTestApp,
-  pressButton,
-  pressControl,
-  type TestApp,
-} from '../support/render-app';
+import { advanceTime, pressButton, pressControl, type TestApp } from '../support/render-app';
 
 let app: TestApp;
 let admin: CurrentUser;
@@ -18,16 +14,11 @@ let employee: CurrentUser;
 let drill: Tool;
 
 beforeEach(() => {
-  app = createTestApp();
-  admin = app.database.addUser({ display_name: 'Dana Reyes', role: 'admin' });
-  employee = app.database.addUser({ display_name: 'Luis Ortega' });
-  drill = app.database.addTool({ name: 'Impact Drill', asset_tag: 'D-01' });
+  ({ app, admin, employee, drill } = createCrewScenario());
 });
 
 function addTicket(user: CurrentUser, title: string, status: TicketStatus = 'open') {
-  const payload = { title, description: '', severity: 'high' } as const;
-  app.fakeApi.applyAction({ kind: 'report_problem', toolId: drill.id, user, payload });
-  app.database.tickets.at(-1)!.status = status;
+  reportProblemOnServer(app, drill, user, { title }).status = status;
 }
 
 async function startOfflineWithQueuedReport() {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { addPhoto, deliverServerChanges } from '../support/field-steps';
+import { addPhoto, deliverServerChanges, reportProblemOnServer } from '../support/field-steps';
 import {
   buildOffer,
   createLoanScenario,
@@ -16,13 +16,7 @@ beforeEach(() => {
 });
 
 function openHighTicket() {
-  const payload = { title: "Won't turn on", description: '', severity: 'high' } as const;
-  app.fakeApi.applyAction({
-    kind: 'report_problem',
-    toolId: app.drill.id,
-    user: app.holder,
-    payload,
-  });
+  reportProblemOnServer(app, app.drill, app.holder);
 }
 
 it('shows a colleague the holder, and neither Check out nor a menu', async () => {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import type { CurrentUser, Tool } from '@/api/generated';
+import type { CurrentUser, Ticket, Tool } from '@/api/generated';
+import type { TicketFields } from '@/lib/pending-action';
 
 import { advanceTime, pressButton, type TestApp } from './render-app';
 
@@ -8,6 +9,18 @@ import { advanceTime, pressButton, type TestApp } from './render-app';
 export function checkOutOnServer(app: TestApp, tool: Tool, user: CurrentUser): Tool {
   const payload = { condition: 'good' } as const;
   return app.fakeApi.applyAction({ kind: 'check_out', toolId: tool.id, user, payload });
+}
+
+/** Opens a ticket on the server. The default is a High ticket, "Won't turn on". */
+export function reportProblemOnServer(
+  app: TestApp,
+  tool: Tool,
+  user: CurrentUser,
+  fields: Partial<TicketFields> = {},
+): Ticket {
+  const payload = { title: "Won't turn on", description: '', severity: 'high', ...fields } as const;
+  app.fakeApi.applyAction({ kind: 'report_problem', toolId: tool.id, user, payload });
+  return app.database.tickets.at(-1)!;
 }
 
 /** Lets the running app pull what a test has changed on the server. */
