@@ -60,3 +60,9 @@ test('return all: each step', async ({ demo, openPhone, captureScreen }) => {
   await expect(page.getByText('1 of 2 checked in')).toBeVisible();
   await captureScreen('return-all-result');
 });
+
+test('return all: nothing to return', async ({ organisation, openPhone, captureScreen }) => {
+  const { page } = await openPhone(organisation.admin, { path: '/return-all' });
+  await expect(page.getByText('Nothing to return')).toBeVisible();
+  await captureScreen('return-all-empty');
+});

@@ -1,4 +1,6 @@
-import { chooseCondition, confirmCheckOut } from '../support/field-steps';
+import { chooseCondition, confirmCheckOut, scanTool } from '../support/field-steps';
+import { LONGEST_TOOL_FIELDS } from '../support/longest-text';
+import { disableToastTimeout } from '../support/screen-capture';
 import { expect, test } from '../support/screenshot-fixtures';
 
 test('check-out: offline, from a scan', async ({ demo, openPhone, captureScreen }) => {
@@ -14,10 +16,19 @@ test('check-out: offline, from a scan', async ({ demo, openPhone, captureScreen 
   await captureScreen('scan-offline');
 });
 
+test('check-out: success toast', async ({ organisation, openPhone, captureScreen }) => {
+  const drill = await organisation.admin.createTool({ default_due_days: 3 });
+  const phone = await openPhone(organisation.admin, { path: '/scan' });
+  await scanTool(phone, drill);
+  await disableToastTimeout(phone.page);
+  await confirmCheckOut(phone.page);
+  await expect(phone.page.getByRole('status')).toBeVisible();
+  await captureScreen('scan-toast');
+});
+
 test('check-out: not working, as an admin', async ({ organisation, openPhone, captureScreen }) => {
   const tool = await organisation.admin.createTool({
-    name: 'Cordless Rotary Hammer Drill with Dust Extractor and Toolbox',
-    asset_tag: 'NORTHSIDE-WAREHOUSE-2027-DRILLS-00001234',
+    ...LONGEST_TOOL_FIELDS,
     default_due_days: 14,
   });
   await organisation.admin.reportProblem(tool, { title: 'Depth stop is loose', severity: 'low' });

@@ -1,3 +1,5 @@
+import { LONGEST_USER_NAME } from '../support/longest-text';
+import { scrollToEnd } from '../support/screen-capture';
 import { expect, test } from '../support/screenshot-fixtures';
 
 test('more: an admin and the time zone picker', async ({ demo, openPhone, captureScreen }) => {
@@ -10,14 +12,22 @@ test('more: an admin and the time zone picker', async ({ demo, openPhone, captur
   await captureScreen('more-time-zone');
 });
 
+test('more: notifications are blocked', async ({ demo, openPhone, captureScreen }) => {
+  const { page } = await openPhone(demo.employee, {
+    path: '/more',
+    notificationPermission: 'blocked',
+  });
+  await expect(page.getByText('Allow in Settings')).toBeVisible();
+  await scrollToEnd(page.getByRole('button', { name: 'Sign out' }));
+  await captureScreen('more-notifications-off');
+});
+
 test('more: an employee with the longest name', async ({
   organisation,
   openPhone,
   captureScreen,
 }) => {
-  const employee = await organisation.addMember(
-    'Maximiliana Wolfeschlegelsteinhausen-Featherstonehaugh de la Santísima Trinidad',
-  );
+  const employee = await organisation.addMember(LONGEST_USER_NAME);
   const phone = await openPhone(employee, { path: '/more' });
   const { page } = phone;
   await expect(page.getByText('Everything is synced')).toBeVisible();

@@ -1,3 +1,5 @@
+import { LONGEST_TOOL_FIELDS, LONGEST_USER_NAME } from '../support/longest-text';
+import { pressBack } from '../support/offline-steps';
 import { expect, test } from '../support/screenshot-fixtures';
 import { offerTool, reportMissing } from '../support/tool-steps';
 
@@ -15,7 +17,7 @@ test('my tools: held, handover, offline and history', async ({
   await expect(page.getByText('Dana Reyes checked out').first()).toBeVisible();
   await captureScreen('my-history');
 
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await pressBack(page);
   await page.getByRole('button', { name: 'Hand over' }).first().click();
   await page.getByRole('radio').nth(1).click();
   await captureScreen('hand-over');
@@ -26,14 +28,30 @@ test('my tools: held, handover, offline and history', async ({
   await captureScreen('hand-over-offline-no-matches');
 });
 
-test('my tools: an offer', async ({ demo, openPhone, captureScreen }) => {
-  const { page } = await openPhone(demo.employee, { path: '/my-tools' });
+test('my tools: an offer, then Hand over offline', async ({ demo, openPhone, captureScreen }) => {
+  const phone = await openPhone(demo.employee, { path: '/my-tools' });
+  const { page } = phone;
   await expect(page.getByText('Offered to you')).toBeVisible();
   await captureScreen('my-tools-offer');
 
   await page.getByRole('button', { name: 'Accept' }).click();
   await page.getByRole('radio', { name: 'Good' }).click();
   await captureScreen('accept-transfer');
+
+  await page.getByRole('button', { name: 'Close', exact: true }).click();
+  await phone.goOffline();
+  await page.getByRole('button', { name: 'Hand over' }).first().click();
+  await expect(page.getByText('to load your colleagues')).toBeVisible();
+  await captureScreen('hand-over-offline');
+});
+
+test('my tools: loading', async ({ demo, openPhone, captureScreen }) => {
+  const { page } = await openPhone(demo.employee, {
+    path: '/my-tools',
+    beforeStart: (page) => page.route(/\/tools\?/, () => undefined),
+  });
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen('my-tools-loading');
 });
 
 test('my tools: empty, then every state', async ({ organisation, openPhone, captureScreen }) => {
@@ -42,14 +60,14 @@ test('my tools: empty, then every state', async ({ organisation, openPhone, capt
   await expect(phone.page.getByText('You have no tools checked out')).toBeVisible();
   await captureScreen('my-tools-empty');
 
-  const colleague = await organisation.addMember(
-    'Maximiliana Featherstonehaugh-Cholmondeley de la Cruz y Fernández de Córdoba III',
-  );
-  const hammer = await admin.createTool({
-    name: 'Cordless Brushless Rotary Hammer with Dust Extraction System',
-    asset_tag: 'WAREHOUSE-NORTH-POWER-TOOLS-000000001234',
-    default_due_days: 365,
-  });
+  await phone.page.getByRole('button', { name: 'My history' }).click();
+  await expect(phone.page.getByRole('heading', { name: 'My history' })).toBeVisible();
+  await expect(phone.page.getByRole('progressbar')).toBeHidden();
+  await captureScreen('my-history-empty');
+  await pressBack(phone.page);
+
+  const colleague = await organisation.addMember(LONGEST_USER_NAME);
+  const hammer = await admin.createTool({ ...LONGEST_TOOL_FIELDS, default_due_days: 365 });
   const grinder = await admin.createTool({ name: 'Angle Grinder', asset_tag: 'G-04' });
   const level = await admin.createTool({ name: 'Laser Level', asset_tag: 'M-03' });
   await Promise.all([hammer, grinder, level].map((tool) => admin.checkOut(tool)));

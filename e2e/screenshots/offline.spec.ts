@@ -1,3 +1,4 @@
+import { LONGEST_TOOL_FIELDS } from '../support/longest-text';
 import {
   checkInAsFaulty,
   checkOutFromList,
@@ -43,12 +44,21 @@ test('offline: pending work after a cold start', async ({ demo, openPhone, captu
   await captureScreen('more-sign-out-unsent');
 });
 
+test('offline: an action being sent', async ({ demo, openPhone, captureScreen }) => {
+  const phone = await openPhone(demo.employee, {
+    beforeStart: (page) => page.route('**/media', () => undefined),
+  });
+  await checkInAsFaulty(phone, await demo.employee.findTool('D-02'));
+  await openQueue(phone);
+  await expect(phone.page.getByText('Sending…')).toBeVisible();
+  await expect(phone.page.getByRole('status')).toBeHidden();
+  await captureScreen('queue-sending');
+});
+
 test('offline: refused and stalled actions', async ({ organisation, openPhone, captureScreen }) => {
   const { admin } = organisation;
   const ladder = await admin.createTool({ name: 'Step Ladder', asset_tag: 'L-06' });
-  const hammer = await admin.createTool({
-    name: 'Cordless Brushless Rotary Hammer with Dust Extraction System',
-  });
+  const hammer = await admin.createTool(LONGEST_TOOL_FIELDS);
   const luis = await organisation.addMember('Luis Ortega');
   await luis.checkOut(ladder);
   const phone = await openPhone(luis);

@@ -1,4 +1,6 @@
+import { LONGEST_TOOL_FIELDS, LONGEST_USER_NAME } from '../support/longest-text';
 import { pressBack } from '../support/offline-steps';
+import { scrollToEnd } from '../support/screen-capture';
 import { expect, test } from '../support/screenshot-fixtures';
 
 const TICKET_LIST_URL = /\/tickets\?/;
@@ -13,16 +15,24 @@ test('tickets: an admin lists, opens and resolves', async ({ demo, openPhone, ca
   await expect(page.getByText('reported this')).toBeVisible();
   await captureScreen('ticket-open');
 
+  await page.getByRole('button', { name: 'View photo 1' }).click();
+  await captureScreen('photo-viewer');
+
+  await page.getByRole('button', { name: 'Close photos' }).click();
   await pressBack(page);
   await page.getByRole('radio', { name: 'In progress' }).click();
   await page.getByRole('button', { name: 'Sparks from the motor' }).click();
-  await page.getByRole('button', { name: 'Send comment' }).scrollIntoViewIfNeeded();
+  await scrollToEnd(page.getByRole('button', { name: 'Send comment' }));
   await captureScreen('ticket-comments');
 
   await page.getByRole('button', { name: 'Resolve ticket' }).click();
   await page.getByRole('radio', { name: 'Good' }).click();
   await page.getByLabel('Resolution note').fill('Fitted new brushes.');
   await captureScreen('ticket-resolve');
+
+  await page.route('**/tickets/*', () => undefined);
+  await page.getByRole('button', { name: 'Mark as resolved' }).click();
+  await captureScreen('ticket-resolve-saving');
 });
 
 test('tickets: an employee follows their reports', async ({ demo, openPhone, captureScreen }) => {
@@ -51,14 +61,8 @@ test('tickets: empty, then the longest text', async ({
   await expect(page.getByText('No open tickets')).toBeVisible();
   await captureScreen('tickets-empty');
 
-  const colleague = await organisation.addMember(
-    'Maximiliana Wolfeschlegelsteinhausen-Featherstonehaugh de la Santísima Trinidad',
-    'admin',
-  );
-  const tool = await colleague.createTool({
-    name: 'Cordless Brushless Rotary Hammer with Dust Extraction System',
-    asset_tag: 'WAREHOUSE-NORTH-POWER-TOOLS-000000001234',
-  });
+  const colleague = await organisation.addMember(LONGEST_USER_NAME, 'admin');
+  const tool = await colleague.createTool(LONGEST_TOOL_FIELDS);
   const ticket = await colleague.reportProblem(tool, {
     title: 'The chuck slips under load and the dust extraction hose has split along its seam',
     description: 'It started this morning on the third floor. '.repeat(22),

@@ -1,3 +1,5 @@
+import { LONGEST_TOOL_FIELDS } from '../support/longest-text';
+import { pressBack } from '../support/offline-steps';
 import { expect, test } from '../support/screenshot-fixtures';
 import { selectMenuItem } from '../support/tool-steps';
 
@@ -59,10 +61,7 @@ test('tool detail: repaired but not confirmed', async ({
   captureScreen,
 }) => {
   const { admin } = organisation;
-  const drill = await admin.createTool({
-    name: 'Cordless Brushless Rotary Hammer with Dust Extraction System',
-    location: 'North warehouse, mezzanine level, aisle 14, locked cage behind the loading dock',
-  });
+  const drill = await admin.createTool(LONGEST_TOOL_FIELDS);
   const ticket = await admin.reportProblem(drill);
   await admin.patch(`/tickets/${ticket.id}`, { status: 'in_progress' });
   await admin.patch(`/tickets/${ticket.id}`, { status: 'resolved', resolution: 'New switch' });
@@ -81,7 +80,7 @@ test('tool detail: not found, and offline', async ({ demo, openPhone, captureScr
   await expect(page.getByText("Can't find this tool")).toBeVisible();
   await captureScreen('tool-detail-not-found');
 
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await pressBack(page);
   await page.getByRole('searchbox').fill('G-04');
   await phone.goOffline();
   await page.getByRole('button', { name: 'G-04' }).click();

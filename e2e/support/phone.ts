@@ -12,6 +12,7 @@ export interface PhoneOptions {
   /** The route to open. */
   path?: string;
   cameraPermission?: CameraPermission;
+  notificationPermission?: 'blocked';
   /** Runs before the app starts; for example, to delay or fail its first requests. */
   beforeStart?: (page: Page) => Promise<unknown>;
 }
@@ -43,7 +44,11 @@ export class Phone {
         // Chromium's offline emulation loses `navigator.onLine` in a reload.
         Object.defineProperty(navigator, 'onLine', { get: () => !sessionStorage.isOffline });
       },
-      { serverUrl: getServerUrl(), session },
+      {
+        serverUrl: getServerUrl(),
+        session,
+        notificationPermission: options.notificationPermission,
+      },
     );
     await options.beforeStart?.(this.page);
     await this.restartApp(options.path);

@@ -71,6 +71,17 @@ export async function scrollToEnd(lastElement: Locator): Promise<void> {
   await lastElement.evaluate((element) => element.scrollIntoView());
 }
 
+/** Keeps later success toasts on screen, by dropping the 3-second timer that hides them. */
+export async function disableToastTimeout(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    const startTimer = window.setTimeout.bind(window);
+    Object.assign(window, {
+      setTimeout: (handler: TimerHandler, delay?: number, ...handlerArguments: unknown[]) =>
+        delay === 3000 ? 0 : startTimer(handler, delay, ...handlerArguments),
+    });
+  });
+}
+
 /** Writes `<name>/<theme>-<width>.png` for each variant, and all four side by side in `<name>.png`. */
 export async function captureVariants(page: Page, name: string): Promise<void> {
   const directory = path.join(OUTPUT_DIRECTORY, name);

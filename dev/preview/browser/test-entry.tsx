@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 
 import { saveSession, type StoredSession } from '@/db/session-repository';
+import type { PermissionState } from '@/device/permission';
 import { Root } from '@/root';
 
 import { createServerBackend } from '../server-backend';
@@ -10,6 +11,7 @@ import { createBrowserServices } from './browser-services';
 interface TestOptions {
   serverUrl: string;
   session: StoredSession | null;
+  notificationPermission?: PermissionState;
 }
 
 declare global {
@@ -20,8 +22,10 @@ declare global {
 }
 
 /** Starts the app without the dev panel. `session` is stored on the first start only. */
-export async function startTestApp({ serverUrl, session }: TestOptions): Promise<void> {
+export async function startTestApp(options: TestOptions): Promise<void> {
+  const { serverUrl, session, notificationPermission } = options;
   const services = createBrowserServices(createServerBackend(serverUrl).connection);
+  if (notificationPermission) services.reminders.getPermission = async () => notificationPermission;
   if (session && !sessionStorage.getItem('hasStarted')) await saveSession(services, session);
   sessionStorage.setItem('hasStarted', 'true');
   registerRootComponent(() => <Root services={services} />);
