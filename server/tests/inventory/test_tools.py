@@ -101,6 +101,12 @@ def test_only_an_edit_that_changes_something_is_recorded(admin, tool):
     assert list_event_types(admin, tool) == ["tool_created", "tool_edited"]
 
 
+def test_edit_event_names_the_changed_fields(admin, tool):
+    update_tool(admin, tool, name=tool["name"], asset_tag="D-02", qr_value="new-label")
+
+    assert get_latest_event(admin, tool)["note"] == "Changed: asset tag, QR label"
+
+
 def test_qr_value_is_stored_and_matched_exactly(admin):
     create_tool(admin, qr_value="label")
 

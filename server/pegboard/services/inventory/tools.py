@@ -1,5 +1,6 @@
 """Adding, editing and retiring tools."""
 
+from collections.abc import Iterable
 from uuid import UUID
 
 from sqlalchemy import func, select
@@ -24,6 +25,7 @@ from pegboard.services.media.photos import attach_tool_photo
 MAX_TOOL_COUNT = 25_000
 
 _NON_COLUMN_FIELDS = {"client_id", "move_qr_from_tool_id"}
+_FIELD_LABELS = {"qr_value": "QR label", "photo_key": "photo", "default_due_days": "due period"}
 
 
 def create_tool(write: WriteContext, request: CreateToolRequest) -> ToolSchema:
@@ -56,7 +58,7 @@ def update_tool(write: WriteContext, tool_id: UUID, request: UpdateToolRequest) 
 
     for name, value in changes.items():
         setattr(tool, name, value)
-    record_event(write, tool, EventType.TOOL_EDITED)
+    record_event(write, tool, EventType.TOOL_EDITED, note=_describe_changes(changes))
     if unlabelled_tool:
         _record_label_move(write, unlabelled_tool, tool)
     return serialise_tool(write, tool)
@@ -118,6 +120,11 @@ def _release_qr_value(
     # The unique constraint must see the release before the new binding.
     write.session.flush()
     return owner
+
+
+def _describe_changes(field_names: Iterable[str]) -> str:
+    labels = (_FIELD_LABELS.get(name, name.replace("_", " ")) for name in field_names)
+    return f"Changed: {', '.join(sorted(labels, key=str.lower))}"
 
 
 def _record_label_move(write: WriteContext, source: Tool, target: Tool) -> None:
