@@ -2,7 +2,14 @@ from unittest.mock import Mock
 
 import pytest
 
-from tests.support.actions import report_missing, resolve_ticket, update_user
+from tests.support.actions import (
+    check_in,
+    post_tool_action,
+    report_missing,
+    resolve_ticket,
+    update_ticket,
+    update_user,
+)
 from tests.support.api_client import get_error
 from tests.support.factories import create_invite, create_ticket, create_tool
 
@@ -10,6 +17,10 @@ from tests.support.factories import create_invite, create_ticket, create_tool
 @pytest.fixture
 def failing_broker(monkeypatch):
     monkeypatch.setattr("celery.Task.apply_async", Mock(side_effect=ConnectionError))
+
+
+def add_comment(client, ticket, body):
+    client.post(f"/tickets/{ticket['id']}/comments", body=body)
 
 
 def test_high_ticket_is_mailed_to_each_admin(admin, second_admin, employee, tool, mailbox):
@@ -25,12 +36,63 @@ def test_medium_ticket_is_not_mailed(employee, tool, mailbox):
     assert mailbox.messages == []
 
 
+def test_not_working_return_is_mailed_at_any_severity(admin, employee, held_tool, mailbox):
+    report = {"title": "Dead motor", "description": "", "severity": "low"}
+
+    check_in(employee, held_tool, condition="not_working", ticket=report)
+
+    assert mailbox.recipients == [admin.user.email]
+
+
 def test_missing_tool_is_mailed_to_admins_once(admin, employee, held_tool, mailbox):
     report_missing(employee, held_tool, note="Left on Elm Street")
     report_missing(employee, held_tool)
 
     assert mailbox.recipients == [admin.user.email]
     assert "Left on Elm Street" in mailbox.get_body(admin.user.email)
+
+
+def test_found_tool_is_mailed_to_admins_and_its_holder(
+    admin, second_admin, employee, held_tool, mailbox
+):
+    report_missing(employee, held_tool)
+    mailbox.clear()
+
+    post_tool_action(second_admin, held_tool, "mark-found", note="Under the seat")
+
+    assert set(mailbox.recipients) == {admin.user.email, employee.user.email}
+    assert "Under the seat" in mailbox.get_body(employee.user.email)
+
+
+@pytest.mark.usefixtures("second_admin")
+def test_comment_is_mailed_to_the_reporter(admin, employee, tool, mailbox):
+    add_comment(admin, create_ticket(employee, tool), "Was it wet?")
+
+    assert mailbox.recipients == [employee.user.email]
+    assert "Was it wet?" in mailbox.get_body(employee.user.email)
+
+
+def test_comment_is_mailed_to_the_assignee_and_earlier_authors(
+    admin, second_admin, employee, tool, mailbox
+):
+    ticket = create_ticket(employee, tool)
+    update_ticket(admin, ticket, assignee_id=admin.id)
+    add_comment(second_admin, ticket, "Was it wet?")
+    mailbox.clear()
+
+    add_comment(employee, ticket, "No")
+
+    assert set(mailbox.recipients) == {admin.user.email, second_admin.user.email}
+
+
+def test_comment_is_not_mailed_to_a_demoted_assignee(admin, second_admin, employee, tool, mailbox):
+    ticket = create_ticket(employee, tool)
+    update_ticket(admin, ticket, assignee_id=second_admin.id)
+    update_user(admin, second_admin, role="employee")
+
+    add_comment(admin, ticket, "Part ordered")
+
+    assert mailbox.recipients == [employee.user.email]
 
 
 def test_resolution_is_mailed_to_the_reporter(admin, employee, tool, mailbox):

@@ -15,7 +15,6 @@ from pegboard.services.custody.missing_tools import mark_missing
 from pegboard.services.history.events import clamp_to_custody_change, record_event
 from pegboard.services.inventory.tool_queries import get_display_name, lock_tool, serialise_tool
 from pegboard.services.inventory.tools import retire_tool
-from pegboard.services.maintenance.repairs import mark_needs_repair
 from pegboard.services.maintenance.tickets import open_ticket
 from pegboard.services.media.photos import attach_return_photos
 
@@ -30,14 +29,12 @@ def check_in_tool(write: WriteContext, tool_id: UUID, request: CheckInRequest) -
     require_current_loan(tool, request.checkout_id)
 
     end_time = clamp_to_custody_change(tool, write.correct_time(request.occurred_at))
-    if request.condition is Condition.NOT_WORKING:
-        mark_needs_repair(tool)
     if request.photo_keys:
         _check_in_with_photos(write, tool, request, end_time)
     else:
         force_check_in(write, tool, request.note, end_time, is_back=request.is_back)
     if request.ticket:
-        open_ticket(write, tool, request.ticket, end_time)
+        open_ticket(write, tool, request.ticket, end_time, request.condition)
     return serialise_tool(write, tool)
 
 

@@ -57,6 +57,7 @@ def mark_found(write: WriteContext, tool_id: UUID, request: MarkFoundRequest) ->
     found_time = max(action_time, tool.missing_since)
     tool.missing_since = None
     record_event(write, tool, EventType.TOOL_FOUND, occurred_at=found_time, note=request.note)
+    notifications.notify_tool_found(write, tool, request.note)
     return serialise_tool(write, tool)
 
 

@@ -2,15 +2,15 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, and_, or_, select
 
-from pegboard.models import Role, Ticket, Tool, User
+from pegboard.models import Role, Ticket, TicketComment, Tool, User
 from pegboard.services.context import Mail, WriteContext
 
 _FOOTER = "Open Pegboard for details. You can turn these emails off under More."
 
 
-def notify_high_ticket(write: WriteContext, tool: Tool, ticket: Ticket) -> None:
+def notify_needs_repair(write: WriteContext, tool: Tool, ticket: Ticket) -> None:
     _notify_users(
         write,
         User.role == Role.ADMIN,
@@ -29,6 +29,32 @@ def notify_tool_missing(write: WriteContext, tool: Tool, note: str | None) -> No
         User.role == Role.ADMIN,
         subject=f"Missing: {describe_tool(tool)}",
         paragraphs=[f"{write.user.display_name} reported {describe_tool(tool)} missing.", note],
+    )
+
+
+def notify_tool_found(write: WriteContext, tool: Tool, note: str | None) -> None:
+    _notify_users(
+        write,
+        or_(User.role == Role.ADMIN, User.id == tool.holder_id),
+        subject=f"Found: {describe_tool(tool)}",
+        paragraphs=[f"{write.user.display_name} found {describe_tool(tool)}.", note],
+    )
+
+
+def notify_comment(write: WriteContext, ticket: Ticket, comment: TicketComment) -> None:
+    """Mail the reporter, and each admin who is assigned to the ticket or has commented on it."""
+    tool = write.session.get_one(Tool, ticket.tool_id)
+    author_ids = select(TicketComment.author_id).filter_by(ticket_id=ticket.id)
+    is_participant = or_(User.id == ticket.assignee_id, User.id.in_(author_ids))
+    _notify_users(
+        write,
+        or_(User.id == ticket.reporter_id, and_(User.role == Role.ADMIN, is_participant)),
+        subject=f"New comment: {ticket.title}",
+        paragraphs=[
+            f"{write.user.display_name} commented on the ticket for {describe_tool(tool)}:",
+            comment.body,
+            "To answer, add a comment under Tickets.",
+        ],
     )
 
 

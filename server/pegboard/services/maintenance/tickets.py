@@ -2,7 +2,16 @@ from datetime import datetime
 from uuid import UUID
 
 from pegboard.errors import ConflictError, ErrorCode, InvalidFieldsError
-from pegboard.models import EventType, Role, Severity, Ticket, TicketComment, TicketStatus, Tool
+from pegboard.models import (
+    Condition,
+    EventType,
+    Role,
+    Severity,
+    Ticket,
+    TicketComment,
+    TicketStatus,
+    Tool,
+)
 from pegboard.schemas.tickets import (
     CreateCommentRequest,
     CreateTicketRequest,
@@ -34,7 +43,13 @@ def create_ticket(write: WriteContext, request: CreateTicketRequest) -> TicketDe
     return get_ticket_detail(write.session, write.user, ticket.id)
 
 
-def open_ticket(write: WriteContext, tool: Tool, report: ProblemReport, time: datetime) -> Ticket:
+def open_ticket(
+    write: WriteContext,
+    tool: Tool,
+    report: ProblemReport,
+    time: datetime,
+    return_condition: Condition | None = None,
+) -> Ticket:
     attach_photos(write, report.photo_keys)
     ticket = Ticket(
         org_id=tool.org_id,
@@ -52,8 +67,8 @@ def open_ticket(write: WriteContext, tool: Tool, report: ProblemReport, time: da
     write.session.add(ticket)
     write.session.flush()
 
-    if ticket.severity is Severity.HIGH:
-        notifications.notify_high_ticket(write, tool, ticket)
+    if ticket.severity is Severity.HIGH or return_condition is Condition.NOT_WORKING:
+        notifications.notify_needs_repair(write, tool, ticket)
         mark_needs_repair(tool)
     record_event(
         write,
@@ -95,6 +110,7 @@ def create_comment(
     )
     write.session.add(comment)
     write.session.flush()
+    notifications.notify_comment(write, ticket, comment)
     return TicketCommentSchema(
         id=comment.id,
         ticket_id=ticket.id,
