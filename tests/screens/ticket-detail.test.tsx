@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import type { CurrentUser, Ticket, Tool } from '@/api/generated';
 
 import { createCrewScenario } from '../support/crew-scenario';
-import { reportProblemOnServer } from '../support/field-steps';
+import { checkOutOnServer, reportProblemOnServer } from '../support/field-steps';
 import {
   advanceTime,
   fillField,
@@ -29,6 +29,23 @@ function renderTicket(user: CurrentUser) {
 beforeEach(() => {
   ({ app, admin, employee: reporter, drill } = createCrewScenario());
   ticket = addHighTicket('Damaged cord');
+});
+
+it('shows the return photo and note in the ticket of a faulty return', async () => {
+  const tool = checkOutOnServer(app, app.database.addTool(), reporter);
+  const report = { title: 'Loose chuck', description: '', severity: 'low' } as const;
+  app.fakeApi.applyAction({
+    kind: 'check_in',
+    toolId: tool.id,
+    user: reporter,
+    payload: { condition: 'issue', note: 'Dropped it', ticket: report },
+    returnPhotoKeys: ['return-photo'],
+  });
+
+  await app.renderApp(admin, `/tickets/${app.database.tickets.at(-1)!.id}`);
+
+  expect(screen.getByText('Dropped it')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'View photo 1 of 1' })).toBeOnTheScreen();
 });
 
 describe('access', () => {

@@ -32,7 +32,9 @@ function getTicketDetail(database: FakeDatabase, ticket: Schema.Ticket): Schema.
   return {
     ...ticket,
     tool: getToolDetail(database, ticket.tool_id),
-    timeline: database.events.filter((event) => event.ticket_id === ticket.id),
+    timeline: database.events.filter(
+      (event) => event.ticket_id === ticket.id || event.client_id === ticket.client_id,
+    ),
     comments: database.comments.filter((comment) => comment.ticket_id === ticket.id),
   };
 }

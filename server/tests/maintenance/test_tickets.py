@@ -3,9 +3,9 @@ from itertools import product
 
 import pytest
 
-from tests.support.actions import resolve_ticket, update_ticket
+from tests.support.actions import check_in, resolve_ticket, update_ticket
 from tests.support.clock import format_time
-from tests.support.factories import create_ticket, create_tool
+from tests.support.factories import create_photo, create_ticket, create_tool
 
 STATUSES = ["open", "in_progress", "resolved", "closed"]
 VALID_MOVES = [
@@ -38,6 +38,20 @@ def test_timeline_lists_each_move_oldest_first(admin, ticket):
         ("open", "Bare copper"),
         ("in_progress", None),
         ("resolved", "New cord"),
+    ]
+
+
+def test_timeline_of_a_faulty_return_starts_with_its_check_in(admin, employee, held_tool):
+    photo_keys = [create_photo(employee)]
+    report = {"title": "Loose chuck", "description": "", "severity": "low"}
+    check_in(employee, held_tool, condition="issue", photo_keys=photo_keys, ticket=report)
+    (ticket,) = admin.list_all("/tickets")
+
+    timeline = admin.get(f"/tickets/{ticket['id']}").json["timeline"]
+
+    assert [(event["type"], event["photo_keys"]) for event in timeline] == [
+        ("check_in", photo_keys),
+        ("ticket_opened", []),
     ]
 
 

@@ -9,6 +9,7 @@ from sqlalchemy import (
     and_,
     any_,
     literal,
+    or_,
     select,
     tuple_,
     union_all,
@@ -96,9 +97,14 @@ def list_tool_events(
     return _fetch_page(session, acting_user, conditions, query.limit)
 
 
-def list_ticket_events(session: Session, ticket_id: UUID) -> list[EventSchema]:
-    """List a ticket's events, oldest first, for a caller who may see the ticket."""
-    statement = _SELECT_EVENTS.where(Event.ticket_id == ticket_id).order_by(Event.sequence)
+def list_ticket_events(session: Session, ticket: Ticket) -> list[EventSchema]:
+    """List a ticket's events, oldest first, for a caller who may see the ticket.
+
+    The ticket of a faulty return starts with that check-in, which has the same `client_id`.
+    """
+    is_opening_event = and_(Event.client_id == ticket.client_id, Event.org_id == ticket.org_id)
+    condition = or_(Event.ticket_id == ticket.id, is_opening_event)
+    statement = _SELECT_EVENTS.where(condition).order_by(Event.sequence)
     return [EventSchema(**row) for row in fetch_rows(session, statement)]
 
 

@@ -83,6 +83,6 @@ def get_ticket_detail(session: Session, acting_user: ActingUser, ticket_id: UUID
     return TicketDetail(
         **row,
         tool=get_tool_detail(session, acting_user, ticket.tool_id),
-        timeline=list_ticket_events(session, ticket_id),
+        timeline=list_ticket_events(session, ticket),
         comments=fetch_rows(session, _SELECT_COMMENTS.where(TicketComment.ticket_id == ticket_id)),
     )
