@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import * as toolHooks from '@/hooks/use-tools';
 
-import { pressRepeatedly } from '../support/field-steps';
+import { deliverServerChanges, pressRepeatedly } from '../support/field-steps';
 import { createTestApp, pressButton, type TestApp } from '../support/render-app';
 
 let app: TestApp;
@@ -31,6 +31,16 @@ it('leads an employee from a link to an admin screen to Tools', async () => {
   await app.renderApp(app.database.addUser(), '/admin/tools');
 
   expect(screen.getByRole('heading', { name: 'Tools' })).toBeOnTheScreen();
+});
+
+it('tells a demoted admin why the admin screen closed', async () => {
+  const user = app.database.addUser({ role: 'admin' });
+  await app.renderApp(user, '/admin/tools');
+
+  user.role = 'employee';
+  await deliverServerChanges(app);
+
+  expect(await screen.findByText("You're now an employee")).toBeOnTheScreen();
 });
 
 it('leads from an unknown link to Tools', async () => {

@@ -2,6 +2,7 @@ import { Stack, type NativeStackNavigationOptions } from 'expo-router';
 
 import { useFailureToasts } from '@/components/queue/use-failure-toasts';
 import { openTool } from '@/components/tools/open-tool';
+import { useRoleChangeToast } from '@/components/users/use-role-change-toast';
 import { useColleagueSync } from '@/hooks/use-colleagues';
 import { useReminderTaps } from '@/hooks/use-reminders';
 import { useSession } from '@/hooks/use-session';
@@ -22,6 +23,7 @@ export default function MainLayout() {
   const { isAdmin } = useSession();
   useColleagueSync();
   useFailureToasts();
+  useRoleChangeToast();
   useReminderTaps(openTool);
   return (
     <Stack

@@ -13,6 +13,7 @@ import { createThemedStyles } from '@/hooks/use-theme';
 const TOAST_KINDS = {
   success: { icon: 'checkmark-circle', tone: 'green', durationMs: 3000 },
   pending: { icon: 'cloud-upload', tone: 'violet', durationMs: 3000 },
+  info: { icon: 'information-circle', tone: 'blue', durationMs: 6000 },
   error: { icon: 'alert-circle', tone: 'red', durationMs: 6000 },
 } as const satisfies Record<string, { icon: IconName; tone: Tone; durationMs: number }>;
 
