@@ -9,19 +9,21 @@ import { FormTextField } from '@/components/forms/form-text-field';
 import { ErrorBanner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { MAX_LENGTH } from '@/constants/limits';
-import { useCreateOrganisation, useSignOut } from '@/hooks/use-auth';
+import { useAuthState, useCreateOrganisation, useSignOut } from '@/hooks/use-auth';
 import { getDeviceTimeZone } from '@/lib/dates';
 import { displayNameSchema, organisationNameSchema } from '@/lib/form-fields';
+import { suggestDisplayName } from '@/lib/text';
 import { findTimeZone } from '@/lib/time-zones';
 
 const formSchema = z.object({ name: organisationNameSchema, display_name: displayNameSchema });
 
 export default function CreateOrganisationScreen() {
+  const { email } = useAuthState();
   const createOrganisation = useCreateOrganisation();
   const signOut = useSignOut();
   const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { name: '', display_name: '' },
+    defaultValues: { name: '', display_name: suggestDisplayName(email ?? '') },
   });
 
   const submitForm = handleSubmit((values) =>
@@ -31,7 +33,7 @@ export default function CreateOrganisationScreen() {
 
   return (
     <AuthScreen
-      title="Set up your company"
+      title="Set up your organisation"
       message="You'll be its administrator, and can invite your crew next."
     >
       <FormTextField

@@ -14,6 +14,11 @@ import { emailSchema } from '@/lib/form-fields';
 
 const formSchema = z.object({ email: emailSchema });
 
+function openCodeScreen(email: string): void {
+  // useLocalSearchParams decodes a second time, which would turn `%41` in an address into `A`.
+  router.navigate({ pathname: '/verify-code', params: { email: encodeURIComponent(email) } });
+}
+
 export default function SignInScreen() {
   const { email: previousEmail, signOutReason } = useAuthState();
   const requestCode = useRequestCode();
@@ -23,9 +28,7 @@ export default function SignInScreen() {
   });
 
   const submitForm = handleSubmit((values) =>
-    requestCode.mutate(values, {
-      onSuccess: () => router.navigate({ pathname: '/verify-code', params: values }),
-    }),
+    requestCode.mutate(values, { onSuccess: () => openCodeScreen(values.email) }),
   );
 
   return (

@@ -20,12 +20,14 @@ export function formatUserName(name: string, isCurrentUser: boolean): string {
   return isCurrentUser ? `${name} (you)` : name;
 }
 
-/** The first letters of the first and the last word of `name`. */
+/** Turns `maya.chen+work@example.com` into "Maya Chen". */
+export function suggestDisplayName(email: string): string {
+  const words = email.replace(/[+@].*/, '').match(/[a-z]+/g) ?? [];
+  return words.map(capitalizeText).join(' ');
+}
+
+/** The first letters of the first and the last word of `name`, ignoring punctuation and emoji. */
 export function getInitials(name: string): string {
-  // Array.from splits by code point, which keeps a surrogate pair whole.
-  const [first, ...others] = name
-    .trim()
-    .split(/\s+/)
-    .map((word) => Array.from(word)[0]);
+  const [first, ...others] = name.split(/\s+/).flatMap((word) => word.match(/[\p{L}\d]/u) ?? []);
   return [first, others.at(-1)].join('').toUpperCase();
 }

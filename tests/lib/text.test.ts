@@ -11,6 +11,7 @@ it.each([
 it.each([
   ['Dana Reyes', 'DR'],
   ['luis', 'L'],
+  ['Luis "Lucho" 🙂', 'LL'],
   ['Ana María de la Cruz', 'AC'],
   ['𠮷田 花子', '𠮷花'],
 ])('getInitials gives "%s" as "%s"', (name, expected) => {

@@ -25,9 +25,9 @@ async function requestCode(email = EMAIL) {
   await pressButton('Send code');
 }
 
-async function signIn() {
-  await requestCode();
-  await fillField('6-digit code', app.fakeApi.getSignInCode(EMAIL)!);
+async function signIn(email = EMAIL) {
+  await requestCode(email);
+  await fillField('6-digit code', app.fakeApi.getSignInCode(email)!);
 }
 
 async function createOrganisation(name: string) {
@@ -50,6 +50,14 @@ it('trims and lower-cases the email address', async () => {
   expect(app.fakeApi.listRequests('POST /auth/request-code')).toMatchObject([
     { body: { email: EMAIL } },
   ]);
+});
+
+it.each(['dana+tools@example.com', 'dana%41@example.com'])('signs in %s', async (email) => {
+  app.database.addUser({ email });
+
+  await signIn(email);
+
+  expect(await screen.findByRole('heading', { name: 'Tools' })).toBeOnTheScreen();
 });
 
 it('shows a field error for text that is not an email address', async () => {
@@ -143,6 +151,12 @@ it('saves the name that an invited user enters at the first sign-in', async () =
 
   await screen.findByRole('heading', { name: 'Tools' });
   expect(app.database.users.at(-1)).toMatchObject({ email: EMAIL, display_name: 'Dana Reyes' });
+});
+
+it("suggests the first user's name from their address", async () => {
+  await signIn('dana.reyes+tools@example.com');
+
+  expect(await screen.findByLabelText('Your name')).toHaveDisplayValue('Dana Reyes');
 });
 
 it('lets the first user create an organisation', async () => {

@@ -1,6 +1,6 @@
 import type * as Schema from '@/api/generated';
 import { SIGN_IN_CODE_LENGTH } from '@/constants/limits';
-import { capitalizeText } from '@/lib/text';
+import { suggestDisplayName } from '@/lib/text';
 
 import type { FakeDatabase } from '../database';
 import { Refusal } from '../refusal';
@@ -11,7 +11,7 @@ export function normaliseEmail(email: string): string {
 }
 
 function addUnnamedUser(database: FakeDatabase, email: string, role: Schema.Role) {
-  const suggestedName = email.replace(/@.*/, '').split('.').map(capitalizeText).join(' ');
+  const suggestedName = suggestDisplayName(email);
   return database.addUser({ email, role, display_name: suggestedName, needs_display_name: true });
 }
 
