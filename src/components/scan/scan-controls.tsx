@@ -18,5 +18,6 @@ export function ScanControls({ onTypeTag }: { onTypeTag: () => void }) {
 }
 
 const styles = StyleSheet.create({
-  toastArea: { minHeight: TOAST_AREA_HEIGHT, justifyContent: 'flex-end' },
+  // Centred, so that a toast covers the whole offline notice.
+  toastArea: { minHeight: TOAST_AREA_HEIGHT, justifyContent: 'center' },
 });
