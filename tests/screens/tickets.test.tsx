@@ -39,6 +39,16 @@ it("shows an admin each open ticket's tool, severity and reporter", async () => 
   expect(screen.getByText('1 tool waiting on repairs')).toBeOnTheScreen();
 });
 
+it('leads an admin to a tool that needs repair and has no ticket', async () => {
+  app.database.addTool({ name: 'Band Saw', status: 'needs_repair' });
+  await app.renderApp(admin, '/tickets');
+
+  await pressButton('Tools that need repair');
+
+  expect(await screen.findByText('Band Saw')).toBeOnTheScreen();
+  expect(screen.queryByText('Impact Drill')).toBeNull();
+});
+
 it('filters by status, with a count for each', async () => {
   addTicket(employee, 'Damaged cord');
   addTicket(employee, 'Chuck slips', 'in_progress');

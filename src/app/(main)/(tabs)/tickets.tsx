@@ -1,9 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router';
 
+import { openToolList } from '@/components/admin/open-tool-list';
 import { Header } from '@/components/nav/header';
 import { OfflineNotice } from '@/components/status/offline-notice';
 import { parseTicketFilter, TicketFilter } from '@/components/tickets/ticket-filter';
 import { TicketList } from '@/components/tickets/ticket-list';
+import { IconButton } from '@/components/ui/icon-button';
 import { Screen, ScreenToolbar } from '@/components/ui/screen';
 import { useSession } from '@/hooks/use-session';
 import { useTickets } from '@/hooks/use-tickets';
@@ -21,10 +23,23 @@ export default function TicketsScreen() {
   const params = useLocalSearchParams<{ status?: string }>();
   const filter = parseTicketFilter(params.status, isAdmin);
   const query = useTickets(filter === 'all' ? undefined : filter);
-  const toolCounts = useToolCounts();
+  const repairCount = useToolCounts().needs_repair;
   return (
     <Screen>
-      <Header title="Tickets" subtitle={getSubtitle(isAdmin, toolCounts.needs_repair)} />
+      <Header
+        title="Tickets"
+        subtitle={getSubtitle(isAdmin, repairCount)}
+        action={
+          isAdmin &&
+          repairCount > 0 && (
+            <IconButton
+              icon="hammer-outline"
+              label="Tools that need repair"
+              onPress={() => openToolList('needs_repair')}
+            />
+          )
+        }
+      />
       <OfflineNotice updatedAt={query.dataUpdatedAt} />
       <ScreenToolbar>
         <TicketFilter value={filter} onChange={(status) => router.setParams({ status })} />
