@@ -1,6 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
 
-import { openToolList } from '@/components/admin/open-tool-list';
 import { Header } from '@/components/nav/header';
 import { OfflineNotice } from '@/components/status/offline-notice';
 import { parseTicketFilter, TicketFilter } from '@/components/tickets/ticket-filter';
@@ -35,7 +34,7 @@ export default function TicketsScreen() {
             <IconButton
               icon="hammer-outline"
               label="Tools that need repair"
-              onPress={() => openToolList('needs_repair')}
+              onPress={() => router.navigate({ pathname: '/', params: { filter: 'needs_repair' } })}
             />
           )
         }
