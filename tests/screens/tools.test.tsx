@@ -117,6 +117,17 @@ it('says what an empty filter means', async () => {
   expect(screen.getByRole('heading', { name: 'Nothing is overdue' })).toBeOnTheScreen();
 });
 
+it('keeps the search of a list that Admin home opened across a change of tab', async () => {
+  app.database.addTool();
+  await app.renderApp(employee, '/?filter=available&openedAt=1');
+  await fillField('Search by name or tag', 'drill');
+
+  await pressControl('tab', 'More');
+  await pressControl('tab', 'Tools');
+
+  expect(screen.getByLabelText('Search by name or tag')).toHaveDisplayValue('drill');
+});
+
 it('opens Tool detail from a row', async () => {
   const drill = app.database.addTool({ name: 'Impact Drill' });
   await app.renderApp(employee);

@@ -16,9 +16,9 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
     transform: [{ translateX: `${markerIndex.get() * 100}%` }],
   }));
 
-  function selectTab(routeName: string) {
+  function selectTab({ name, params }: (typeof state.routes)[number]) {
     triggerSelectionHaptic();
-    navigation.navigate(routeName);
+    navigation.navigate(name, params);
   }
 
   return (
@@ -34,7 +34,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             key={route.key}
             options={descriptors[route.key]?.options ?? {}}
             isSelected={index === selectedIndex}
-            onPress={() => selectTab(route.name)}
+            onPress={() => selectTab(route)}
           />
         ))}
       </View>
