@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 
 import type { Tool } from '@/api/generated';
 import { CheckboxRow } from '@/components/forms/checkbox-row';
@@ -19,7 +19,7 @@ interface LabelToolPickerProps {
 export function LabelToolPicker({ onConfirm, onClose }: LabelToolPickerProps) {
   const [query, setQuery] = useState('');
   const [selection, setSelection] = useState<ReadonlyMap<string, Tool>>(new Map());
-  const tools = useTools({ isActive: true, query: useDeferredValue(query) });
+  const tools = useTools({ isActive: true, query });
   const areAllSelected = tools.length > 0 && tools.every((tool) => selection.has(tool.id));
 
   function setSelected(changedTools: readonly Tool[], isSelected: boolean) {

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 
 import type { Tool } from '@/api/generated';
 import { FilterPills } from '@/components/forms/filter-pills';
@@ -24,8 +24,7 @@ export function ToolBrowser({ initialFilter, onSelect }: ToolBrowserProps) {
   const [filterValue, setFilterValue] = useState(initialFilter);
   const selected = TOOL_FILTERS.find(({ value }) => value === filterValue) ?? DEFAULT_TOOL_FILTER;
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
-  const tools = useTools({ ...selected.filter, query: deferredQuery });
+  const tools = useTools({ ...selected.filter, query });
   const counts = useToolCounts();
   const { mutateAsync: syncNow } = useSyncNow();
 
@@ -55,16 +54,12 @@ export function ToolBrowser({ initialFilter, onSelect }: ToolBrowserProps) {
         />
       </ScreenToolbar>
       <RowList
-        scrollResetKey={`${selected.value}/${deferredQuery}`}
+        scrollResetKey={`${selected.value}/${query}`}
         data={tools}
         renderItem={({ item }) => <ToolRow tool={item} onSelect={onSelect} />}
         onRefresh={syncNow}
         ListEmptyComponent={
-          <NoMatchingTools
-            query={deferredQuery}
-            option={selected}
-            onFilterChange={setFilterValue}
-          />
+          <NoMatchingTools query={query} option={selected} onFilterChange={setFilterValue} />
         }
       />
     </>

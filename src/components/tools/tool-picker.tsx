@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 
 import type { Tool } from '@/api/generated';
 import { PickerSheet, type PickerFrameProps } from '@/components/nav/picker-sheet';
@@ -17,7 +17,7 @@ interface ToolPickerProps extends PickerFrameProps {
 /** A sheet that searches the tool cache. It is open while mounted, also after `onSelect`. */
 export function ToolPicker({ filter, onSelect, ...frameProps }: ToolPickerProps) {
   const [query, setQuery] = useState('');
-  const tools = useTools({ ...filter, query: useDeferredValue(query) });
+  const tools = useTools({ ...filter, query });
   return (
     <PickerSheet
       {...frameProps}

@@ -1,10 +1,11 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { useEffect, useLayoutEffect, useRef } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CardSegment } from '@/components/ui/card-segment';
 import { Divider } from '@/components/ui/divider';
+import { ItemCountContext, ListCell } from '@/components/ui/list-cell';
 import { useRefreshControl } from '@/components/ui/use-refresh-control';
 import { CONTENT_COLUMN, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
@@ -18,7 +19,10 @@ interface ListProps<Item> extends FlashListProps<Item> {
   scrollResetKey?: string;
 }
 
-/** A virtualised list in the screen's content column, keyed by the `id` of its items. */
+/**
+ * A virtualised list in the screen's content column, keyed by the `id` of its items. `data` must not
+ * change in a deferred render, since FlashList updates its layouts before the commit.
+ */
 export function List<Item extends { id: string }>({
   onRefresh,
   isLoadingMore = false,
@@ -30,6 +34,11 @@ export function List<Item extends { id: string }>({
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
   const listRef = useRef<FlashListRef<Item>>(null);
+  const itemCountRef = useRef(0);
+
+  useLayoutEffect(() => {
+    itemCountRef.current = props.data.length;
+  }, [props.data.length]);
 
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
@@ -37,27 +46,30 @@ export function List<Item extends { id: string }>({
 
   return (
     <View style={styles.column}>
-      <FlashList
-        ref={listRef}
-        keyExtractor={(item) => item.id}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        // By default FlashList scrolls past items that are inserted at the top, which hides them.
-        maintainVisibleContentPosition={{ disabled: true }}
-        refreshControl={refreshControl}
-        contentContainerStyle={{
-          paddingHorizontal: SPACING.lg,
-          paddingBottom: insets.bottom + SPACING.lg,
-        }}
-        ListFooterComponent={
-          isLoadingMore ? (
-            <ActivityIndicator aria-label="Loading" color={theme.accent} style={styles.spinner} />
-          ) : (
-            ListFooterComponent
-          )
-        }
-        {...props}
-      />
+      <ItemCountContext value={itemCountRef}>
+        <FlashList
+          ref={listRef}
+          keyExtractor={(item) => item.id}
+          CellRendererComponent={ListCell}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          // By default FlashList scrolls past items that are inserted at the top, which hides them.
+          maintainVisibleContentPosition={{ disabled: true }}
+          refreshControl={refreshControl}
+          contentContainerStyle={{
+            paddingHorizontal: SPACING.lg,
+            paddingBottom: insets.bottom + SPACING.lg,
+          }}
+          ListFooterComponent={
+            isLoadingMore ? (
+              <ActivityIndicator aria-label="Loading" color={theme.accent} style={styles.spinner} />
+            ) : (
+              ListFooterComponent
+            )
+          }
+          {...props}
+        />
+      </ItemCountContext>
     </View>
   );
 }
