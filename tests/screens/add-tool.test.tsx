@@ -131,6 +131,15 @@ describe('the label', () => {
     expect(screen.getByText('A label can hold up to 200 characters')).toBeOnTheScreen();
   });
 
+  it('is moved only after a question that gives the name and tag of its tool', async () => {
+    app.database.addTool({ name: 'Impact Drill', asset_tag: 'D-07', qr_value: 'LABEL-1' });
+    await openFilledForm('/admin/tools/new?qrValue=LABEL-1');
+
+    await pressButton('Save');
+
+    expect(screen.getByText(/It's on Impact Drill \(D-07\)/)).toBeOnTheScreen();
+  });
+
   it('stays on its tool when the move is declined', async () => {
     const drill = app.database.addTool({ qr_value: 'LABEL-1' });
     await openFilledForm('/admin/tools/new?qrValue=LABEL-1');

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { getErrorMessage } from '@/api/errors';
 import type { Tool } from '@/api/generated';
-import { confirmLabelMove } from '@/components/tools/confirm-label-move';
+import { useLabelMoveDialog } from '@/components/tools/use-label-move-dialog';
 import { triggerErrorHaptic, triggerSuccessHaptic } from '@/device/haptics';
 import { useUpdateTool } from '@/hooks/use-tool-writes';
 import { useTools } from '@/hooks/use-tools';
@@ -12,7 +12,7 @@ export type BindQueue = ReturnType<typeof useBindQueue>;
 /** Goes through the unlabelled tools, binding each scanned label to the current one. */
 export function useBindQueue() {
   const unlabelledTools = useTools({ isUnlabelled: true });
-  const update = useUpdateTool(confirmLabelMove);
+  const update = useUpdateTool(useLabelMoveDialog());
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [skippedIds, setSkippedIds] = useState<readonly string[]>([]);
   const [boundTools, setBoundTools] = useState<readonly Tool[]>([]);

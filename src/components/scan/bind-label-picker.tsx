@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { getErrorMessage } from '@/api/errors';
 import type { Tool } from '@/api/generated';
-import { confirmLabelMove } from '@/components/tools/confirm-label-move';
+import { useLabelMoveDialog } from '@/components/tools/use-label-move-dialog';
 import { ToolPicker } from '@/components/tools/tool-picker';
 import { ErrorBanner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -21,7 +21,7 @@ function confirmLabelReplacement(tool: Tool): Promise<boolean> {
 
 /** Binds `qrValue` to the tool that an admin picks, or to a new one. */
 export function BindLabelPicker({ qrValue, onClose }: { qrValue: string; onClose: () => void }) {
-  const updateTool = useUpdateTool(confirmLabelMove);
+  const updateTool = useUpdateTool(useLabelMoveDialog());
 
   function finishBinding(boundTool: Tool | null) {
     if (!boundTool) return;

@@ -6,7 +6,7 @@ import { getErrorBody, getErrorMessage } from '@/api/errors';
 import type { Tool } from '@/api/generated';
 import { useDiscardGuard } from '@/components/forms/use-discard-guard';
 import { goBack } from '@/components/nav/go-back';
-import { confirmLabelMove } from '@/components/tools/confirm-label-move';
+import { useLabelMoveDialog } from '@/components/tools/use-label-move-dialog';
 import { showToast } from '@/components/ui/toast';
 import { useCreateTool, useUpdateTool } from '@/hooks/use-tool-writes';
 import { joinDetails } from '@/lib/text';
@@ -28,6 +28,7 @@ function getFieldErrors(error: unknown): Record<string, string> {
 
 /** The returned function resolves to null if the user declines to move the label. */
 function useSaveDraft(tool: Tool | undefined): (draft: ToolDraft) => Promise<Tool | null> {
+  const confirmLabelMove = useLabelMoveDialog();
   const createTool = useCreateTool(confirmLabelMove);
   const updateTool = useUpdateTool(confirmLabelMove);
   return async (draft) => {
