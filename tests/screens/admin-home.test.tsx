@@ -51,7 +51,7 @@ describe('an organisation that is set up', () => {
   it.each([
     ['Overdue: 1', 'Clamp Meter'],
     ['Missing: 1', 'Laser Level'],
-    ['1 in repair', 'Angle Grinder'],
+    ['1 to repair', 'Angle Grinder'],
     ['Open tickets: 1', 'Guard will not lock'],
   ])('opens the matching list from "%s"', async (buttonName, expectedText) => {
     await app.renderApp(admin, '/admin');

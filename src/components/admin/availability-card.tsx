@@ -13,7 +13,7 @@ import type { ToolCounts } from '@/lib/tool-state';
 const SEGMENTS = [
   { status: 'available', label: 'available', color: FIXED_COLORS.greenOnBrand },
   { status: 'checked_out', label: 'checked out', color: FIXED_COLORS.white },
-  { status: 'needs_repair', label: 'in repair', color: FIXED_COLORS.amberOnBrand },
+  { status: 'needs_repair', label: 'to repair', color: FIXED_COLORS.amberOnBrand },
 ] as const;
 
 /** The share of tools in each status. Each entry of the legend opens its list. */

@@ -100,7 +100,7 @@ function ProgressBanner({ doneCount, onHide }: { doneCount: number; onHide: () =
           {doneCount === 0 ? 'Three quick steps' : `${doneCount} of ${STEPS.length} steps done`}
         </Text>
       </View>
-      <IconButton icon="close" label="Hide these steps" variant="scrim" onPress={onHide} />
+      <IconButton icon="close" label="Hide these steps" variant="onBrand" onPress={onHide} />
     </View>
   );
 }
@@ -143,7 +143,7 @@ function PendingStep({ step, number, isNext }: { step: Step; number: number; isN
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, padding: SPACING.lg },
-  bannerTexts: { flex: 1 },
+  banner: { flexDirection: 'row', alignItems: 'flex-start' },
+  bannerTexts: { flex: 1, padding: SPACING.lg },
   buttons: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
 });

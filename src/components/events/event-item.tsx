@@ -52,7 +52,9 @@ export function EventItem({ event, layout, isLast }: EventProps & { isLast: bool
       <View style={styles.heading}>
         {layout === 'log' ? (
           <SpringPressable onPress={() => openTool({ id: event.tool_id })} style={styles.summary}>
-            <Text variant="bodyStrong">{joinDetails(event.tool_name, event.tool_asset_tag)}</Text>
+            <Text variant="bodyStrong" numberOfLines={3}>
+              {joinDetails(event.tool_name, event.tool_asset_tag)}
+            </Text>
             <EventSummary event={event} layout={layout} />
           </SpringPressable>
         ) : (

@@ -30,7 +30,7 @@ export const IMPORT_FIELDS: readonly FieldDescription[] = [
   },
   {
     field: 'default_due_days',
-    label: 'Default due period',
+    label: 'Default due days',
     icon: 'time',
     hint: 'How many days a loan lasts',
   },

@@ -2,12 +2,12 @@ import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { ChoiceGroup } from '@/components/forms/choice-group';
+import { Field } from '@/components/forms/field';
 import { FormTextField } from '@/components/forms/form-text-field';
 import { useInviteForm, type InviteFormOptions } from '@/components/invites/use-invite-form';
 import { ErrorBanner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ScreenBody, ScreenFooter } from '@/components/ui/screen';
-import { Section } from '@/components/ui/section';
 import { ROLES } from '@/components/users/appearance';
 import { formatCount } from '@/lib/text';
 
@@ -39,14 +39,14 @@ export function InviteForm(options: InviteFormOptions) {
           multiline
           style={styles.emails}
         />
-        <Section title="Role">
+        <Field label="Role">
           <ChoiceGroup
             label="Role"
             choices={Object.values(ROLES)}
             value={roleField.value}
             onChange={roleField.onChange}
           />
-        </Section>
+        </Field>
       </ScreenBody>
       <ScreenFooter>
         <ErrorBanner message={errorMessage} />

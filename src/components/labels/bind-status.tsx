@@ -1,4 +1,5 @@
 import type { BindQueue } from '@/components/labels/use-bind-queue';
+import { OfflineBanner } from '@/components/status/offline-banner';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
@@ -18,16 +19,7 @@ export function BindStatus({ queue }: { queue: BindQueue }) {
       </Banner>
     );
   }
-  if (!isOnline) {
-    return (
-      <Banner
-        tone="violet"
-        icon="cloud-offline"
-        title="You're offline"
-        message="Binding needs a connection."
-      />
-    );
-  }
+  if (!isOnline) return <OfflineBanner message="Binding needs a connection." />;
   if (!lastBoundTool) return null;
   return (
     <Banner tone="green" icon="checkmark-circle" title={`${lastBoundTool.asset_tag} is labelled`}>

@@ -10,6 +10,7 @@ const ICON_COLORS = {
   neutral: 'grey',
   round: 'grey',
   plain: 'primary',
+  onBrand: 'white',
   scrim: 'white',
 } as const satisfies Record<string, ForegroundColor>;
 
@@ -67,6 +68,7 @@ const useStyles = createThemedStyles((theme) => ({
   neutral: { backgroundColor: theme.tint.grey },
   round: { backgroundColor: theme.tint.grey, borderRadius: RADIUS.round },
   plain: { backgroundColor: 'transparent' },
+  onBrand: { backgroundColor: 'transparent' },
   scrim: { backgroundColor: FIXED_COLORS.scrim, borderRadius: RADIUS.round },
   disabled: { opacity: 0.45 },
 }));
