@@ -1,5 +1,5 @@
 import { MAX_PHOTO_COUNT } from '@/constants/limits';
-import { isActionFailed, type PendingPhoto } from '@/lib/pending-action';
+import { findParentCheckOut, isActionFailed, type PendingPhoto } from '@/lib/pending-action';
 
 import { type ActionQueue, NOT_ATTEMPTED } from './action-queue';
 import { findLinkedActions } from './queue-items';
@@ -49,4 +49,8 @@ export async function convertToProblemReport(queue: ActionQueue, clientId: strin
       .slice(0, MAX_PHOTO_COUNT)
       .map((photo): PendingPhoto => ({ ...queue.photos.renewPhoto(photo), purpose: 'ticket' })),
   });
+
+  // Without its check-in, a retried check-out would start a loan of a tool that was returned.
+  const checkOut = findParentCheckOut(action, queue.getActions());
+  if (checkOut) await discardAction(queue, checkOut.client_id);
 }

@@ -5,6 +5,7 @@ import type { PendingAction } from '@/lib/pending-action';
 import { createPendingEvents } from '@/lib/pending-rows';
 import { getFileNames } from '@/sync/action-photos';
 import { convertToProblemReport, retryAction } from '@/sync/failed-actions';
+import { findLinkedActions } from '@/sync/queue-items';
 import { type ActionInput, isAccepted } from '@/sync/submitter';
 
 import { createFakeApi, type FakeApi } from '../../dev/fake-api';
@@ -77,6 +78,8 @@ class RecordingPhone extends TestPhone {
   readonly storedActions = new Map<string, PendingAction>();
   /** The actions whose form closed with "done" or "Pending sync". */
   readonly acceptedIds = new Set<string>();
+  /** The failed actions that "Send as problem report" discards. */
+  readonly discardedIds = new Set<string>();
 
   constructor(fakeApi: FakeApi) {
     super(fakeApi, fakeApi.database.addUser());
@@ -92,24 +95,39 @@ class RecordingPhone extends TestPhone {
     let stepCount = 0;
     this.shouldCrash = () => stepCount++ >= crashStepCount;
 
-    const { engine } = this;
     const tool = this.getTools()[toolIndex];
     if (command === 'retry' || command === 'send_as_report') {
-      const failedItem = this.getQueue().findLast((item) => item.status === 'failed');
-      const runCommand = command === 'retry' ? retryAction : convertToProblemReport;
-      void runCommand(engine.queue, failedItem?.action.client_id ?? '').then(() =>
-        engine.syncNow(),
-      );
+      void this.runQueueCommand(command);
     } else if (tool && command !== 'restart') {
       await this.submitAndRecord(chooseInput(command, tool, this.user.id));
     }
     await advanceTime(durationMs);
   }
 
-  /** True if the queue shows `action` as failed, or it was refused before its form closed. */
+  /** True if the queue has shown `action` as failed, or it was refused before its form closed. */
   isVisiblyFailed({ client_id, is_failed }: PendingAction) {
     const item = this.getQueue().find(({ action }) => action.client_id === client_id);
-    return item ? item.status === 'failed' : is_failed && !this.acceptedIds.has(client_id);
+    if (item) return item.status === 'failed';
+    return this.discardedIds.has(client_id) || (is_failed && !this.acceptedIds.has(client_id));
+  }
+
+  private async runQueueCommand(command: 'retry' | 'send_as_report') {
+    const { engine } = this;
+    const item = this.getQueue().findLast(({ status }) => status === 'failed');
+    if (!item) return;
+    const { action } = item;
+    const otherIds = findLinkedActions(action, engine.queue.getActions())
+      .filter((other) => other !== action)
+      .map((other) => other.client_id);
+    if (command === 'retry') {
+      otherIds.forEach((id) => this.discardedIds.delete(id));
+      this.discardedIds.delete(action.client_id);
+      await retryAction(engine.queue, action.client_id);
+    } else if (item.canSendAsReport) {
+      otherIds.forEach((id) => this.discardedIds.add(id));
+      await convertToProblemReport(engine.queue, action.client_id);
+    }
+    await engine.syncNow();
   }
 
   private async submitAndRecord(input: ActionInput) {

@@ -197,6 +197,14 @@ describe('Send as problem report', () => {
     ]);
   });
 
+  it('discards the failed check-out, whose retry would start a loan with no check-in', async () => {
+    const { phone } = await loseConflict();
+
+    await convertToProblemReport(phone.engine.queue, phone.getActionId(1));
+
+    expect(phone.getQueue()).toMatchObject([{ action: { kind: 'report_problem' } }]);
+  });
+
   it('keeps the chosen severity for a tool that was usable', async () => {
     const { phone, database, saw, checkInAsMaya } = await startScenario();
     checkInAsMaya(saw);
