@@ -25,14 +25,18 @@ function queueCheckOut() {
   return storeQueuedAction(app, { ...CHECK_OUT, user, tool: drill });
 }
 
-function queueFaultyCheckIn(checkoutId: string) {
+function queueFaultyCheckIn(checkoutId: string, photoCount = 1) {
   const ticket = { title: 'Damaged cord', description: '', severity: 'medium' } as const;
-  return storeQueuedAction(app, {
-    kind: 'check_in',
-    payload: { condition: 'not_working', ticket },
-    user,
-    tool: { ...drill, checkout_id: checkoutId },
-  });
+  return storeQueuedAction(
+    app,
+    {
+      kind: 'check_in',
+      payload: { condition: 'not_working', ticket },
+      user,
+      tool: { ...drill, checkout_id: checkoutId },
+    },
+    photoCount,
+  );
 }
 
 it('says so when nothing is waiting', async () => {
@@ -160,6 +164,26 @@ describe('a refused check-out', () => {
 
     expect(await screen.findByText("Couldn't save that on your phone")).toBeOnTheScreen();
     expect(screen.getByText('Check out Impact Drill')).toBeOnTheScreen();
+  });
+});
+
+describe('a refused faulty check-in with more photos than a ticket holds', () => {
+  beforeEach(async () => {
+    await queueFaultyCheckIn(app.database.createId(), 4);
+    await app.renderApp(user, '/queue');
+    await pressButton(/^Send as problem report/);
+  });
+
+  it('keeps every photo if the user cancels the report', async () => {
+    await pressButton('Cancel');
+
+    expect(app.services.photoStore.paths.size).toBe(4);
+  });
+
+  it('sends three photos if the user confirms the report', async () => {
+    await pressButton('Send report');
+
+    expect(app.database.tickets[0]?.photo_keys).toHaveLength(3);
   });
 });
 

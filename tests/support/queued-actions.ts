@@ -8,13 +8,15 @@ import type { TestApp } from './render-app';
 
 type QueuedActionFields = ActionDetails & { user: CurrentUser; tool: Tool };
 
-/** Stores an action as an earlier run of the app would have. A check-in gets one return photo. */
+/** Stores an action as an earlier run of the app would have. Only a check-in gets photos. */
 export async function storeQueuedAction(
   { services }: TestApp,
   fields: QueuedActionFields,
+  photoCount = 1,
 ): Promise<PendingAction> {
   const repository = new ActionRepository(services.storage, fields.user.id);
-  const photoUris = fields.kind === 'check_in' ? ['file:///cache/return.jpg'] : [];
+  const photoUris =
+    fields.kind === 'check_in' ? Array(photoCount).fill('file:///cache/return.jpg') : [];
   const action: PendingAction = {
     ...fields,
     ...NOT_ATTEMPTED,

@@ -1,6 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { confirmDiscard, showStorageError } from '@/components/queue/queue-prompts';
+import {
+  confirmDiscard,
+  confirmPhotoLimit,
+  showStorageError,
+} from '@/components/queue/queue-prompts';
 import { describeDiscard } from '@/components/queue/queue-text';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
@@ -25,6 +29,11 @@ export function FailedActionButtons({ item }: { item: QueueItem }) {
   const { mutateAsync: sendAsReport } = useSendAsProblemReport();
   const clientId = item.action.client_id;
 
+  async function requestReport() {
+    const isConfirmed = await confirmPhotoLimit(item.action.photos.length);
+    if (isConfirmed) await sendAsReport(clientId).then(showReportSaved, showStorageError);
+  }
+
   async function requestDiscard() {
     const isConfirmed = await confirmDiscard(describeDiscard(item));
     if (isConfirmed) await discardAction(clientId).catch(showStorageError);
@@ -37,7 +46,7 @@ export function FailedActionButtons({ item }: { item: QueueItem }) {
           label="Send as problem report"
           accessibilityLabel={`Send as problem report: ${item.title}`}
           size="regular"
-          onPress={() => sendAsReport(clientId).then(showReportSaved, showStorageError)}
+          onPress={requestReport}
         />
       )}
       <ButtonRow>
