@@ -6,7 +6,7 @@ import subprocess
 import pytest
 from sqlalchemy import make_url
 
-from dev.server.databases import connect_to_server
+from dev.server.databases import connect_to_server, create_database_if_missing
 from system_tests.support.http_client import sign_in_without_mail
 from system_tests.support.write_load import run_write_load
 from tests.support.actions import check_in, check_out, list_event_types
@@ -29,7 +29,7 @@ def destroy_data(deployment):
     name = make_url(deployment.database_url).database
     with connect_to_server(deployment.database_url) as connection:
         connection.execute(f"DROP DATABASE {name} WITH (FORCE)")
-        connection.execute(f"CREATE DATABASE {name}")
+    create_database_if_missing(deployment.database_url)
 
 
 def restore_backup(deployment, directory):

@@ -1,6 +1,7 @@
 """Schemathesis sends valid and invalid requests to every operation of openapi.json."""
 
 import os
+import re
 from pathlib import Path
 
 import pytest
@@ -8,6 +9,7 @@ import schemathesis
 
 from dev.server.processes import WAIT_TIMEOUT_SECONDS
 from tests.support.actions import check_out
+from tests.support.api_client import create_id
 from tests.support.factories import create_invite, create_photo, create_ticket, create_tool
 
 CONFIG = {
@@ -29,6 +31,7 @@ CONFIG = {
         "response_schema_conformance": {"enabled": True},
     },
 }
+UUID_PATTERN = re.compile(r"[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}")
 
 schema = schemathesis.openapi.from_path(
     Path(__file__).parents[1] / "openapi.json", config=schemathesis.Config.from_dict(CONFIG)
@@ -48,10 +51,17 @@ def existing_ids(admin):
     }
 
 
+def send_and_validate(case, client):
+    # Generated cases share a client_id, with which all but the first would stop at a 409.
+    if isinstance(case.body, dict) and UUID_PATTERN.fullmatch(str(case.body.get("client_id"))):
+        case.body = {**case.body, "client_id": create_id()}
+    case.call_and_validate(base_url=client.url, headers=client.headers)
+
+
 @schema.parametrize()
 def test_response_is_documented_and_no_server_error(case, admin, existing_ids):
-    case.call_and_validate(base_url=admin.url, headers=admin.headers)
+    send_and_validate(case, admin)
 
     if case.path_parameters:
         case.path_parameters = {name: existing_ids[name] for name in case.path_parameters}
-        case.call_and_validate(base_url=admin.url, headers=admin.headers)
+        send_and_validate(case, admin)
