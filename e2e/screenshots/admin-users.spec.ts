@@ -17,7 +17,7 @@ test('users', async ({ demo, openPhone, captureScreen }) => {
   await captureScreen('users-end');
 
   await page
-    .getByRole('button', { name: /· invited/ })
+    .getByRole('button', { name: /Invited .* ago/ })
     .first()
     .click();
   await captureScreen('users-pending-invite');

@@ -64,7 +64,7 @@ async function writeOverview(page: Page, name: string, images: Buffer[]): Promis
   await overview.close();
 }
 
-/** Scrolls on the small phone, so that `lastElement` is in view in every variant. */
+/** Scrolls on the small phone, where `lastElement` is furthest from the top. */
 export async function scrollToEnd(lastElement: Locator): Promise<void> {
   await lastElement.page().setViewportSize(SMALL_PHONE.viewport);
   await takeStableScreenshot(lastElement.page());

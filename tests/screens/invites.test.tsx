@@ -87,7 +87,7 @@ describe('a pending invite', () => {
     await pressButton('Resend');
     await advanceTime(2000);
 
-    expect(screen.getByText('Employee · invited just now')).toBeOnTheScreen();
+    expect(screen.getByText('Invited just now')).toBeOnTheScreen();
   });
 
   it('leaves the list when it is revoked', async () => {

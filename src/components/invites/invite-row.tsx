@@ -1,11 +1,10 @@
 import type { Invite } from '@/api/generated';
-import { Chevron, Row } from '@/components/ui/row';
+import { StatusRow } from '@/components/ui/status-row';
 import { IconTile } from '@/components/ui/tile';
-import { PERSON_STATUSES, ROLES } from '@/components/users/appearance';
-import { useCompactLayout } from '@/hooks/use-compact-layout';
+import { PERSON_STATUSES } from '@/components/users/appearance';
+import { RoleChip } from '@/components/users/role-chip';
 import { useNow } from '@/hooks/use-now';
 import { formatAge } from '@/lib/dates';
-import { joinDetails } from '@/lib/text';
 
 interface InviteRowProps {
   invite: Invite;
@@ -14,14 +13,14 @@ interface InviteRowProps {
 
 export function InviteRow({ invite, onSelect }: InviteRowProps) {
   const now = useNow();
-  const isCompact = useCompactLayout();
   return (
-    <Row
+    <StatusRow
       leading={<IconTile icon="mail" tone={PERSON_STATUSES.invited.tone} isRound />}
-      title={invite.email}
-      subtitle={joinDetails(ROLES[invite.role].label, `invited ${formatAge(invite.sent_at, now)}`)}
-      trailing={!isCompact && <Chevron />}
+      title={`Invited ${formatAge(invite.sent_at, now)}`}
+      subtitle={invite.email}
       onPress={() => onSelect(invite)}
-    />
+    >
+      <RoleChip userRole={invite.role} />
+    </StatusRow>
   );
 }

@@ -1,9 +1,9 @@
 import type { User } from '@/api/generated';
 import { Avatar } from '@/components/ui/avatar';
-import { Chip } from '@/components/ui/chip';
 import { StatusRow } from '@/components/ui/status-row';
 import { Text } from '@/components/ui/text';
-import { PERSON_STATUSES, ROLES } from '@/components/users/appearance';
+import { PERSON_STATUSES } from '@/components/users/appearance';
+import { RoleChip } from '@/components/users/role-chip';
 import { useSession } from '@/hooks/use-session';
 
 export function UserRow({ user, onSelect }: { user: User; onSelect: (user: User) => void }) {
@@ -15,7 +15,7 @@ export function UserRow({ user, onSelect }: { user: User; onSelect: (user: User)
       subtitle={user.email}
       onPress={() => onSelect(user)}
     >
-      <Chip label={ROLES[user.role].label} tone={user.role === 'admin' ? 'blue' : 'grey'} />
+      <RoleChip userRole={user.role} />
       {!user.active && (
         <Text variant="chip" color={PERSON_STATUSES.deactivated.tone}>
           {PERSON_STATUSES.deactivated.label}
