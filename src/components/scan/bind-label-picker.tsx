@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 
 import { getErrorMessage } from '@/api/errors';
 import type { Tool } from '@/api/generated';
-import { useLabelMoveDialog } from '@/components/tools/use-label-move-dialog';
 import { ToolPicker } from '@/components/tools/tool-picker';
+import { useLabelMoveDialog } from '@/components/tools/use-label-move-dialog';
 import { ErrorBanner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { showDialog } from '@/components/ui/dialog';
