@@ -4,6 +4,7 @@ import { Header } from '@/components/nav/header';
 import { OfflineNotice } from '@/components/status/offline-notice';
 import { parseTicketFilter, TicketFilter } from '@/components/tickets/ticket-filter';
 import { TicketList } from '@/components/tickets/ticket-list';
+import { openToolList } from '@/components/tools/open-tool-list';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen, ScreenToolbar } from '@/components/ui/screen';
 import { useSession } from '@/hooks/use-session';
@@ -34,7 +35,7 @@ export default function TicketsScreen() {
             <IconButton
               icon="hammer-outline"
               label="Tools that need repair"
-              onPress={() => router.navigate({ pathname: '/', params: { filter: 'needs_repair' } })}
+              onPress={() => openToolList('needs_repair')}
             />
           )
         }
