@@ -46,18 +46,18 @@ export function HandOverSheet({ tool: cachedTool }: { tool: Tool }) {
       title={title}
       detail="yours until accepted"
       footer={
-        <>
-          {hasList && (
+        hasList && (
+          <>
             <WriteNotice toolId={tool.id} subject="A handover" errorMessage={errorMessage} />
-          )}
-          <Button
-            label={recipient ? `Offer to ${recipient.display_name}` : 'Choose a colleague'}
-            icon={recipient ? 'swap-horizontal' : undefined}
-            isDisabled={!recipient}
-            isLoading={isSubmitting}
-            onPress={submitOffer}
-          />
-        </>
+            <Button
+              label={recipient ? `Offer to ${recipient.display_name}` : 'Choose a colleague'}
+              icon={recipient ? 'swap-horizontal' : undefined}
+              isDisabled={!recipient}
+              isLoading={isSubmitting}
+              onPress={submitOffer}
+            />
+          </>
+        )
       }
     >
       <ColleagueList selectedId={recipient?.id} onSelect={setRecipient} />
