@@ -15,7 +15,7 @@ test('tickets: an admin lists, opens and resolves', async ({ demo, openPhone, ca
   await expect(page.getByText('reported this')).toBeVisible();
   await captureScreen('ticket-open');
 
-  await page.getByRole('button', { name: 'View photo 1' }).click();
+  await page.getByRole('button', { name: 'View photo 1 of 2' }).click();
   await captureScreen('photo-viewer');
 
   await page.getByRole('button', { name: 'Close photos' }).click();
