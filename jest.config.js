@@ -8,6 +8,8 @@ const UNCOMPILED_PACKAGES = [
   'toastify-react-native',
 ];
 
+const ROOT_DIRECTORY_PATTERN = __dirname.replace(/[$()*+.?[\]^{|}]/g, '\\$&');
+
 function createProject(platform) {
   const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
   return {
@@ -18,7 +20,7 @@ function createProject(platform) {
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
     // Tests run src/ as Metro ships it: through React Compiler.
-    transform: { [`^${__dirname}/src/.+\\.tsx?$`]: ['babel-jest', { caller }] },
+    transform: { [`^${ROOT_DIRECTORY_PATTERN}/src/.+\\.tsx?$`]: ['babel-jest', { caller }] },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
       '/node_modules/(react-native-worklets/plugin|@react-native/babel-preset)/',
