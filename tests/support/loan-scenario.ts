@@ -1,7 +1,8 @@
 import type { CurrentUser, Tool } from '@/api/generated';
 
+import { createCrewScenario } from './crew-scenario';
 import { checkOutOnServer } from './field-steps';
-import { createTestApp, pressButton } from './render-app';
+import { pressButton } from './render-app';
 
 export type LoanScenario = ReturnType<typeof createLoanScenario>;
 
@@ -13,12 +14,10 @@ export function buildOffer({ id, display_name }: CurrentUser) {
 
 /** A test app whose server has Impact Drill checked out to Luis Ortega, due in three days. */
 export function createLoanScenario() {
-  const app = createTestApp();
+  const { app, admin, employee: holder, drill: availableDrill } = createCrewScenario();
   const { database, fakeApi } = app;
-  const admin = database.addUser({ display_name: 'Dana Reyes', role: 'admin' });
-  const holder = database.addUser({ display_name: 'Luis Ortega' });
   const colleague = database.addUser({ display_name: 'Sam Okafor' });
-  const drill = checkOutOnServer(app, database.addTool({ default_due_days: 3 }), holder);
+  const drill = checkOutOnServer(app, availableDrill, holder);
 
   function updateDrill(fields: Partial<Tool>): Tool {
     return database.saveTool({ ...database.getTool(drill.id), ...fields });
