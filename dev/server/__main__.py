@@ -14,12 +14,11 @@ from flask import Flask
 from werkzeug.serving import make_server
 
 from dev.server.app import create_dev_app
-from dev.server.databases import create_database_if_missing, create_temporary_database
+from dev.server.databases import DATABASE_URL, create_database_if_missing, create_temporary_database
 from dev.server.demo.seed import seed_demo_company
-from dev.server.mailbox import Mailbox, run_mailbox
+from dev.server.mailbox import Mailbox, run_smtp_server
 from pegboard.migrations import create_alembic_config, upgrade_database
 
-DATABASE_URL = os.environ.get("DATABASE_URL") or "postgresql:///pegboard_dev"
 SERVER_PORT = int(os.environ.get("EXPO_PUBLIC_DEV_SERVER_PORT", "8000"))
 METRO_PORT = os.environ.get("RCT_METRO_PORT", "8081")
 MEDIA_DIRECTORY = Path(__file__).parents[2] / "build/dev-media"
@@ -45,14 +44,14 @@ def seed_empty_database(app: Flask, database_url: str, mailbox: Mailbox) -> None
         connection.execute("CREATE TABLE IF NOT EXISTS unfinished_seed ()")
         seed_demo_company(app, mailbox)
         connection.execute("DROP TABLE unfinished_seed")
-    mailbox.mails.clear()
+    mailbox.messages.clear()
 
 
 def run_server(
     database_url: str, media_directory: Path, address: tuple[str, int], *, has_demo: bool
 ) -> None:
     upgrade_database(database_url)
-    with run_mailbox() as mailbox:
+    with run_smtp_server(Mailbox()) as mailbox:
         app = create_dev_app(database_url, media_directory, mailbox)
         server = make_server(*address, app, threaded=True)
         if has_demo:
@@ -73,12 +72,12 @@ def main() -> None:
     signal.signal(signal.SIGTERM, signal.default_int_handler)
 
     if arguments.temporary:
-        with create_temporary_database(DATABASE_URL) as url, TemporaryDirectory() as directory:
+        with create_temporary_database() as url, TemporaryDirectory() as directory:
             run_server(url, Path(directory), ("127.0.0.1", 0), has_demo=arguments.demo)
     else:
         create_database_if_missing(DATABASE_URL)
         print(OPENING_INSTRUCTIONS, flush=True)
-        address = ("0.0.0.0", SERVER_PORT)  # noqa: S104 (a phone connects over the LAN)
+        address = ("0.0.0.0", SERVER_PORT)  # noqa: S104 - A phone connects over the LAN.
         run_server(DATABASE_URL, MEDIA_DIRECTORY, address, has_demo=arguments.demo)
 
 

@@ -1,5 +1,6 @@
 """Creates and drops databases on the PostgreSQL server that DATABASE_URL names."""
 
+import os
 from collections.abc import Iterator
 from contextlib import contextmanager
 from uuid import uuid4
@@ -7,6 +8,8 @@ from uuid import uuid4
 import psycopg
 from psycopg.sql import SQL, Identifier
 from sqlalchemy import make_url
+
+DATABASE_URL = os.environ.get("DATABASE_URL") or "postgresql:///pegboard_dev"
 
 # A cluster that was initialised in the C locale defaults to SQL_ASCII.
 _CREATE_DATABASE = SQL("CREATE DATABASE {} TEMPLATE template0 ENCODING 'UTF8'")
@@ -32,13 +35,13 @@ def create_database_if_missing(database_url: str) -> None:
 
 
 @contextmanager
-def create_temporary_database(database_url: str) -> Iterator[str]:
-    """Yield the URL of a new, uniquely named database on the same server."""
+def create_temporary_database() -> Iterator[str]:
+    """Yield the URL of a new, uniquely named database."""
     name = f"pegboard_test_{uuid4().hex}"
-    temporary_url = make_url(database_url).set(database=name).render_as_string(hide_password=False)
+    temporary_url = make_url(DATABASE_URL).set(database=name).render_as_string(hide_password=False)
     create_database_if_missing(temporary_url)
     try:
         yield temporary_url
     finally:
-        with connect_to_server(database_url) as connection:
+        with connect_to_server(DATABASE_URL) as connection:
             connection.execute(SQL("DROP DATABASE {} WITH (FORCE)").format(Identifier(name)))

@@ -118,8 +118,7 @@ class Deployment:
 def run_deployment(worker_count: int = 2) -> Iterator[Deployment]:
     """Start Redis and gunicorn. The caller starts Celery and an SMTP server if it needs mail."""
     with ExitStack() as stack:
-        server_url = os.environ.get("DATABASE_URL") or "postgresql://"
-        database_url = stack.enter_context(create_temporary_database(server_url))
+        database_url = stack.enter_context(create_temporary_database())
         upgrade_database(database_url)
         directory = Path(stack.enter_context(TemporaryDirectory()))
         listener = stack.enter_context(socket.create_server(("127.0.0.1", 0)))

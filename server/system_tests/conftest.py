@@ -5,9 +5,10 @@ from unittest.mock import patch
 import pytest
 
 from dev.server.deployment import run_deployment
+from dev.server.mailbox import run_smtp_server
 from system_tests.support.http_client import HttpClient, create_admin
 from tests.support.databases import delete_all_rows
-from tests.support.mailbox import Mailbox, run_smtp_server
+from tests.support.mailbox import Mailbox
 
 
 @pytest.fixture(scope="session")

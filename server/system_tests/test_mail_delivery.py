@@ -5,10 +5,11 @@ import pytest
 import trustme
 from aiosmtpd.smtp import AuthResult
 
+from dev.server.mailbox import run_smtp_server
 from dev.server.processes import wait_until
 from system_tests.support.http_client import HttpClient
 from tests.support.api_client import expect_success, get_error
-from tests.support.mailbox import Mailbox, run_smtp_server
+from tests.support.mailbox import Mailbox
 
 EMAIL = "maya.chen@example.com"
 

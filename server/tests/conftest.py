@@ -1,7 +1,7 @@
 import pytest
 import time_machine
 
-from dev.server.processes import find_free_port
+from dev.server.mailbox import run_smtp_server
 from pegboard.app import create_app
 from pegboard.models import Role
 from pegboard.settings import Settings
@@ -10,12 +10,12 @@ from tests.support.api_client import ApiClient, expect_success
 from tests.support.clock import START_TIME
 from tests.support.databases import create_migrated_database, delete_all_rows
 from tests.support.factories import create_member, create_organisation, create_tool
-from tests.support.mailbox import Mailbox, run_smtp_server
+from tests.support.mailbox import Mailbox
 
 
 @pytest.fixture(scope="session")
 def mailbox():
-    with run_smtp_server(Mailbox(find_free_port())) as mailbox:
+    with run_smtp_server(Mailbox()) as mailbox:
         yield mailbox
 
 

@@ -1,4 +1,3 @@
-import os
 from contextlib import contextmanager
 
 from sqlalchemy import delete, text
@@ -11,8 +10,7 @@ from pegboard.models import Base
 @contextmanager
 def create_migrated_database():
     """Yield the URL of a temporary database on the server that DATABASE_URL names."""
-    server_url = os.environ.get("DATABASE_URL") or "postgresql://"
-    with create_temporary_database(server_url) as database_url:
+    with create_temporary_database() as database_url:
         upgrade_database(database_url)
         yield database_url
 
