@@ -4,7 +4,6 @@ import { saveSession } from '@/db/session-repository';
 import { createFakeApi } from '../../dev/fake-api';
 import { createTestServices } from '../support/test-services';
 
-beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.restoreAllMocks());
 
 it('signs in to the organisation that a request with a lost reply created', async () => {

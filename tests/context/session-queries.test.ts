@@ -6,7 +6,6 @@ import { createQueryPersister } from '@/db/query-persister';
 import { createMemoryStorage } from '../support/memory-stores';
 
 it("refetches a query whose first fetch was running when the server's data changed", async () => {
-  jest.useFakeTimers();
   const queries = new SessionQueries(createQueryPersister(createMemoryStorage(), 'maya'));
   let serverStatus = 'open';
   const observer = new QueryObserver(queries.client, {

@@ -10,8 +10,6 @@ import { createMemoryStorage } from '../support/memory-stores';
 
 const ANDROID_MAX_VALUE_BYTES = 2 * 1024 * 1024;
 
-beforeEach(() => jest.useFakeTimers());
-
 async function saveAndRestore(queryClient: QueryClient, restoringUserId = 'maya') {
   const storage = createMemoryStorage();
   await persistQueryClientSave({ queryClient, persister: createQueryPersister(storage, 'maya') });

@@ -7,7 +7,6 @@ import storedValues from './storage-v1.json';
 
 // The sample is what installed phones hold. If this fails, migrate the data; keep the sample.
 it('opens the session, tools and queue of storage format version 1 offline', async () => {
-  jest.useFakeTimers();
   const fakeApi = createFakeApi();
   fakeApi.switches.isOffline = true;
   const services = createTestServices(fakeApi);

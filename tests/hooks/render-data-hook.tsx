@@ -14,7 +14,6 @@ function LoadingGate({ children }: { children: ReactNode }) {
 
 /** Stores the session of Maya, an admin, in a company with one available drill. */
 export async function createHookScenario() {
-  jest.useFakeTimers();
   const app = createTestApp();
   const maya = app.database.addUser({ display_name: 'Maya Chen', role: 'admin' });
   const luis = app.database.addUser({ display_name: 'Luis Ortega' });

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
+import { formatTime } from '@/lib/dates';
+
 import { checkOutOnServer, pressRepeatedly } from '../support/field-steps';
 import { createLoanScenario, type LoanScenario } from '../support/loan-scenario';
 import { pressButton, pressControl } from '../support/render-app';
@@ -26,11 +28,12 @@ it("lists only the user's tools, with the overdue one first", async () => {
 });
 
 it('shows when a tool is due back', async () => {
-  app.updateDrill({ due_at: dayjs().add(1, 'day').hour(7).minute(12).toISOString() });
+  const dueTime = dayjs().add(22, 'hour').toISOString();
+  app.updateDrill({ due_at: dueTime });
 
   await app.renderApp(app.holder, '/my-tools');
 
-  expect(screen.getByText(/^Due tomorrow, 0?7:12/)).toBeOnTheScreen();
+  expect(screen.getByText(`Due tomorrow, ${formatTime(dueTime)}`)).toBeOnTheScreen();
 });
 
 it('leads to Scan when the user holds nothing', async () => {

@@ -28,7 +28,7 @@ export function createTestApp() {
     services,
     getPathname: () => view.getPathname(),
 
-    /** Starts the app at `path` with fake timers, signed in as `user` or signed out. */
+    /** Starts the app at `path`, signed in as `user` or signed out. */
     async renderApp(user: CurrentUser | null, path = '/'): Promise<void> {
       if (user) await saveSession(services, fakeApi.database.addSession(user));
       view = renderRouter('src/app', {

@@ -1,8 +1,6 @@
 import { buildCheckIn, buildFaultyCheckIn, CHECK_IN_ROUTE, startScenario } from './scenario';
 import { advanceTime } from './test-phone';
 
-beforeEach(() => jest.useFakeTimers());
-
 /** Submits a faulty check-in, and ends the process after the first step that matches. */
 async function crashDuringCheckIn(stepPattern: RegExp) {
   const scenario = await startScenario();

@@ -10,8 +10,6 @@ import {
 } from './scenario';
 import { advanceTime } from './test-phone';
 
-beforeEach(() => jest.useFakeTimers());
-
 /** Luis borrows and returns the drill offline, but Maya has checked it out when he reconnects. */
 async function loseConflict() {
   const scenario = await startScenario();

@@ -3,8 +3,6 @@ import type { FakeApi } from '../../dev/fake-api';
 import { buildCheckOut, startScenario } from './scenario';
 import { advanceTime } from './test-phone';
 
-beforeEach(() => jest.useFakeTimers());
-
 it("shows another phone's change when the server announces it", async () => {
   const { phone, fakeApi, drill, maya, checkOutAsMaya } = await startScenario();
   checkOutAsMaya(drill);

@@ -19,8 +19,6 @@ const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 const UNAVAILABLE = new Refusal(503, 'service_unavailable', 'The server is busy');
 
-beforeEach(() => jest.useFakeTimers());
-
 it('sends every kind of action in order when the network returns', async () => {
   const { phone, drill, saw, setOnline, listNewEvents } = await startScenario();
   await setOnline(false);

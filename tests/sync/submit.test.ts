@@ -9,7 +9,6 @@ import {
 } from './scenario';
 import { advanceTime, TestPhone } from './test-phone';
 
-beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.restoreAllMocks());
 
 describe('online', () => {

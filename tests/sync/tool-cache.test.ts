@@ -9,7 +9,6 @@ const MAX_CHUNK_BYTES = 256 * 1024;
 const ANDROID_DATABASE_BYTES = 200 * 1024 * 1024;
 const MAX_TOOL_COUNT = 25_000;
 
-beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.restoreAllMocks());
 
 function findKey(phone: TestPhone, suffix: string) {
