@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
 
-import { prepareZXingModule, writeBarcode, type WriterOptions } from 'zxing-wasm/writer';
+import { prepareZXingModule, writeBarcode } from 'zxing-wasm/writer';
+
+const PIXELS_PER_MODULE = { Code128: 3, Code39: 3, DataMatrix: 12, QRCode: 9 };
 
 // By default the WebAssembly is loaded from a CDN.
 const wasmBytes = readFileSync(require.resolve('zxing-wasm/writer/zxing_writer.wasm'));
@@ -9,12 +11,9 @@ prepareZXingModule({ overrides: { wasmBinary: new Uint8Array(wasmBytes).buffer }
 /** Returns a PNG. */
 export async function renderBarcode(
   value: string,
-  format: WriterOptions['format'],
+  format: keyof typeof PIXELS_PER_MODULE,
 ): Promise<Buffer> {
-  const { image, error } = await writeBarcode(value, {
-    format,
-    scale: format === 'DataMatrix' ? 12 : 3,
-  });
+  const { image, error } = await writeBarcode(value, { format, scale: PIXELS_PER_MODULE[format] });
   if (!image) throw new Error(`Cannot encode ${value} as ${format}: ${error}`);
   return Buffer.from(await image.arrayBuffer());
 }

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
-import { toBuffer } from 'qrcode';
 
 import type { Account, Tool } from '@/api/generated';
 
+import { renderBarcode } from './barcodes';
 import { type CameraPermission, type CameraScene, installFakeCamera } from './fake-camera';
 import type { Member } from './member';
 import { PREVIEW_URL, servePreviewFiles } from './preview-files';
@@ -75,7 +75,7 @@ export class Phone {
   async showLabel(label: Tool | string): Promise<void> {
     const value = typeof label === 'string' ? label : label.qr_value;
     if (value === null) throw new Error('showLabel requires a tool that has a qr_value');
-    this.showLabelImage(await toBuffer(value, { width: 260 }));
+    this.showLabelImage(await renderBarcode(value, 'QRCode'));
   }
 
   showLabelImage(png: Buffer): void {
