@@ -14,7 +14,6 @@ function buildList(ids: string[]) {
 }
 
 it('ignores a layout event that arrives after its row was removed', () => {
-  jest.useFakeTimers();
   render(buildList(['drill', 'saw']));
   const { onLayout } = screen.UNSAFE_getAllByType(ListCell).at(-1)!.findByType(View).props;
 
