@@ -32,7 +32,7 @@ export function NoMatchingTools({ query, option, onFilterChange }: NoMatchingToo
   return (
     <NoMatches
       subject="tools here"
-      message="Your search matches under another filter."
+
       action={action}
     />
   );
