@@ -72,6 +72,10 @@ module.exports = defineConfig([
     files: ['src/**'],
     rules: {
       '@typescript-eslint/no-non-null-assertion': 'error',
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^\\.', message: 'Import through the @/ alias.' }] },
+      ],
       'no-restricted-properties': [
         'error',
         {

@@ -1,6 +1,6 @@
 import type { AxiosInstance } from 'axios';
 
-import { getResponseData } from './client';
+import { getResponseData } from '@/api/client';
 import type {
   Account,
   CreateOrganisationRequest,
@@ -11,7 +11,7 @@ import type {
   UpdateProfileRequest,
   VerifyCodeRequest,
   VerifyCodeResponse,
-} from './generated';
+} from '@/api/generated';
 
 export function createAccountApi(http: AxiosInstance) {
   return {

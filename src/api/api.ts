@@ -1,18 +1,18 @@
 import type { Services } from '@/device/services';
 
-import { createAccountApi } from './accounts';
-import { type ClientOptions, createHttpClient } from './client';
-import { createCustodyApi } from './custody';
-import { createEventApi } from './events';
-import { createExportApi } from './exports';
-import { createImportApi } from './imports';
-import { createInviteApi } from './invites';
-import { createLabelApi } from './labels';
-import { createMediaApi } from './media';
-import { createTicketApi } from './tickets';
-import { createToolApi } from './tools';
-import { createTransferApi } from './transfers';
-import { createUserApi } from './users';
+import { createAccountApi } from '@/api/accounts';
+import { type ClientOptions, createHttpClient } from '@/api/client';
+import { createCustodyApi } from '@/api/custody';
+import { createEventApi } from '@/api/events';
+import { createExportApi } from '@/api/exports';
+import { createImportApi } from '@/api/imports';
+import { createInviteApi } from '@/api/invites';
+import { createLabelApi } from '@/api/labels';
+import { createMediaApi } from '@/api/media';
+import { createTicketApi } from '@/api/tickets';
+import { createToolApi } from '@/api/tools';
+import { createTransferApi } from '@/api/transfers';
+import { createUserApi } from '@/api/users';
 
 export type Api = ReturnType<typeof createApi>;
 

@@ -7,7 +7,7 @@ import axios, {
 
 import type { ApiConnection } from '@/device/api-connection';
 
-import { ApiError, createReplyError, isConnectionError, isSessionEnd } from './errors';
+import { ApiError, createReplyError, isConnectionError, isSessionEnd } from '@/api/errors';
 
 export interface ClientOptions {
   /** Fixed for the client's life, so one user's request can never carry the next user's token. */

@@ -1,6 +1,6 @@
 import type { AxiosInstance } from 'axios';
 
-import { getResponseData } from './client';
+import { getResponseData } from '@/api/client';
 import type {
   ChangeDueTimeRequest,
   CheckInRequest,
@@ -9,7 +9,7 @@ import type {
   ReportMissingRequest,
   Tool,
   ToolNoteRequest,
-} from './generated';
+} from '@/api/generated';
 
 export function createCustodyApi(http: AxiosInstance) {
   return {

@@ -6,8 +6,8 @@ import type { LocalFile } from '@/device/local-file';
 import type { Services } from '@/device/services';
 import { parseJson } from '@/lib/json';
 
-import { createAuthHeaders } from './client';
-import { ApiError, createReplyError } from './errors';
+import { createAuthHeaders } from '@/api/client';
+import { ApiError, createReplyError } from '@/api/errors';
 
 export interface FileRequest {
   path: string;

@@ -1,4 +1,4 @@
-import type { ErrorCode, ErrorResponse } from './generated';
+import type { ErrorCode, ErrorResponse } from '@/api/generated';
 
 /** `unexpected_reply` is any reply that is not the API's JSON, such as a captive portal's page. */
 type TransportErrorCode = 'network_error' | 'timeout' | 'unexpected_reply';

@@ -1,8 +1,8 @@
 import type { AxiosInstance } from 'axios';
 
-import { getResponseData } from './client';
-import type { EventPage, ListEventsData } from './generated';
-import type { PageParams } from './pages';
+import { getResponseData } from '@/api/client';
+import type { EventPage, ListEventsData } from '@/api/generated';
+import type { PageParams } from '@/api/pages';
 
 export function createEventApi(http: AxiosInstance) {
   return {

@@ -2,9 +2,9 @@ import type { AxiosInstance } from 'axios';
 
 import type { EventFilter } from '@/lib/pending-rows';
 
-import { getResponseData } from './client';
-import type { FileRequest } from './downloads';
-import type { ExportFormat, ExportRowCounts } from './generated';
+import { getResponseData } from '@/api/client';
+import type { FileRequest } from '@/api/downloads';
+import type { ExportFormat, ExportRowCounts } from '@/api/generated';
 
 export type ExportResource = 'tools' | 'events' | 'tickets';
 

@@ -4,8 +4,8 @@ import type { LocalFile } from '@/device/local-file';
 import type { Services } from '@/device/services';
 import type { ColumnMapping } from '@/lib/import-report';
 
-import { getResponseData } from './client';
-import type { ImportReport, ImportToolsRequest } from './generated';
+import { getResponseData } from '@/api/client';
+import type { ImportReport, ImportToolsRequest } from '@/api/generated';
 
 export interface ImportRequest extends Omit<ImportToolsRequest, 'file' | 'column_mapping'> {
   file: LocalFile;

@@ -1,6 +1,6 @@
 import type { AxiosInstance } from 'axios';
 
-import { getResponseData } from './client';
+import { getResponseData } from '@/api/client';
 import type {
   CreateInviteRequest,
   Invite,
@@ -8,8 +8,8 @@ import type {
   InviteBatchResponse,
   InvitePage,
   WriteRequest,
-} from './generated';
-import type { PageParams } from './pages';
+} from '@/api/generated';
+import type { PageParams } from '@/api/pages';
 
 export function createInviteApi(http: AxiosInstance) {
   return {

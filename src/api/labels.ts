@@ -1,8 +1,8 @@
 import type { AxiosInstance } from 'axios';
 
-import { getResponseData } from './client';
-import type { FileRequest } from './downloads';
-import type { BindLabelsRequest, BindLabelsResponse, LabelPdfRequest } from './generated';
+import { getResponseData } from '@/api/client';
+import type { FileRequest } from '@/api/downloads';
+import type { BindLabelsRequest, BindLabelsResponse, LabelPdfRequest } from '@/api/generated';
 
 export function createLabelApi(http: AxiosInstance) {
   return {

@@ -3,8 +3,8 @@ import { z } from 'zod';
 
 import type { Services } from '@/device/services';
 
-import { createAuthHeaders } from './client';
-import type { UploadPhotoResponse } from './generated';
+import { createAuthHeaders } from '@/api/client';
+import type { UploadPhotoResponse } from '@/api/generated';
 
 export type MediaSize = 'full' | 'thumbnail';
 

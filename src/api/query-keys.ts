@@ -1,6 +1,6 @@
 import type { EventFilter } from '@/lib/pending-rows';
 
-import type { TicketStatus } from './generated';
+import type { TicketStatus } from '@/api/generated';
 
 /** Each session has a query cache of its own, so no key names the user. */
 export const queryKeys = {

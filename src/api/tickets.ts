@@ -1,6 +1,6 @@
 import type { AxiosInstance } from 'axios';
 
-import { getResponseData } from './client';
+import { getResponseData } from '@/api/client';
 import type {
   CreateCommentRequest,
   CreateTicketRequest,
@@ -10,7 +10,7 @@ import type {
   TicketDetail,
   TicketPage,
   UpdateTicketRequest,
-} from './generated';
+} from '@/api/generated';
 
 export function createTicketApi(http: AxiosInstance) {
   return {

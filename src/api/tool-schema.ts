@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Tool } from './generated';
+import type { Tool } from '@/api/generated';
 
 const optionalText = z.string().nullable();
 

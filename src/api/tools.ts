@@ -1,6 +1,6 @@
 import type { AxiosInstance } from 'axios';
 
-import { getResponseData } from './client';
+import { getResponseData } from '@/api/client';
 import type {
   CreateToolRequest,
   Tool,
@@ -8,8 +8,8 @@ import type {
   ToolNoteRequest,
   ToolPage,
   UpdateToolRequest,
-} from './generated';
-import type { PageParams } from './pages';
+} from '@/api/generated';
+import type { PageParams } from '@/api/pages';
 
 export function createToolApi(http: AxiosInstance) {
   return {

@@ -1,12 +1,12 @@
 import type { AxiosInstance } from 'axios';
 
-import { getResponseData } from './client';
+import { getResponseData } from '@/api/client';
 import type {
   AcceptTransferRequest,
   EndTransferRequest,
   OfferTransferRequest,
   Tool,
-} from './generated';
+} from '@/api/generated';
 
 export function createTransferApi(http: AxiosInstance) {
   return {

@@ -1,14 +1,14 @@
 import type { AxiosInstance } from 'axios';
 
-import { getResponseData } from './client';
+import { getResponseData } from '@/api/client';
 import type {
   CheckInAndDeactivateRequest,
   ColleaguePage,
   UpdateUserRequest,
   User,
   UserPage,
-} from './generated';
-import type { PageParams } from './pages';
+} from '@/api/generated';
+import type { PageParams } from '@/api/pages';
 
 export function createUserApi(http: AxiosInstance) {
   return {

@@ -15,7 +15,7 @@ import type { ForegroundMonitor } from '@/device/foreground-monitor';
 import type { Services } from '@/device/services';
 import { SyncEngine } from '@/sync/sync-engine';
 
-import { SessionQueries } from './session-queries';
+import { SessionQueries } from '@/context/session-queries';
 
 export type AuthStatus =
   'loading' | 'signed_out' | 'needs_organisation' | 'needs_name' | 'signed_in';

@@ -4,9 +4,9 @@ import { useStore } from 'zustand';
 
 import { queryKeys } from '@/api/query-keys';
 
-import { AuthController, hasOpenSession, type Session } from './auth-controller';
-import { useServices } from './services';
-import { createQueryClient } from './session-queries';
+import { AuthController, hasOpenSession, type Session } from '@/context/auth-controller';
+import { useServices } from '@/context/services';
+import { createQueryClient } from '@/context/session-queries';
 
 const AuthContext = createContext<AuthController | null>(null);
 

@@ -2,7 +2,7 @@ import type { KeyValueStorage } from '@/device/key-value-storage';
 import { parseJson } from '@/lib/json';
 import { type PendingAction, pendingActionSchema } from '@/lib/pending-action';
 
-import { getQueuePrefix } from './storage-keys';
+import { getQueuePrefix } from '@/db/storage-keys';
 
 /** Stores each action under a key of its own, so that no write can damage another action. */
 export class ActionRepository {

@@ -4,7 +4,7 @@ import type { PersistedClient, Persister } from '@tanstack/react-query-persist-c
 
 import type { KeyValueStorage } from '@/device/key-value-storage';
 
-import { getCacheKey } from './storage-keys';
+import { getCacheKey } from '@/db/storage-keys';
 
 type PersistedQuery = PersistedClient['clientState']['queries'][number];
 

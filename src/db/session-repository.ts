@@ -4,7 +4,7 @@ import type { Account } from '@/api/generated';
 import type { Services } from '@/device/services';
 import { parseJson } from '@/lib/json';
 
-import { ACCOUNT_KEY, CACHE_PREFIX } from './storage-keys';
+import { ACCOUNT_KEY, CACHE_PREFIX } from '@/db/storage-keys';
 
 export type StoredSession = Account & { token: string };
 

@@ -5,7 +5,7 @@ import { toolSchema } from '@/api/tool-schema';
 import type { KeyValueStorage } from '@/device/key-value-storage';
 import { parseJson } from '@/lib/json';
 
-import { getCacheKey } from './storage-keys';
+import { getCacheKey } from '@/db/storage-keys';
 
 export interface ToolSnapshot {
   /** In order of arrival. Tools are never deleted, so each keeps its index and its chunk. */

@@ -1,6 +1,6 @@
 import type { AxiosAdapter } from 'axios';
 
-import type { Unsubscribe } from './subscription';
+import type { Unsubscribe } from '@/device/subscription';
 
 export interface ChangeSubscriptionOptions {
   baseUrl: string;

@@ -2,7 +2,7 @@ import { type BarcodeScanningResult, type BarcodeSettings, CameraView } from 'ex
 import { type ReactElement, type Ref, useImperativeHandle, useRef } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { compressPhoto } from './photo-compression';
+import { compressPhoto } from '@/device/photo-compression';
 
 export interface ScannedCode {
   value: string;

@@ -1,8 +1,8 @@
 import { Camera as ExpoCamera } from 'expo-camera';
 import type { ComponentType } from 'react';
 
-import { CameraPreview, type CameraPreviewProps } from './camera-preview';
-import { getPermissionState, type PermissionState } from './permission';
+import { CameraPreview, type CameraPreviewProps } from '@/device/camera-preview';
+import { getPermissionState, type PermissionState } from '@/device/permission';
 
 export interface Camera {
   /** Read it again on foreground: the user may have changed it in Settings. */

@@ -2,9 +2,9 @@ import { File, Paths } from 'expo-file-system';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
-import { type DownloadRequest, openDownloadStream } from './download';
-import type { LocalFile } from './local-file';
-import { type PickedFile, pickSpreadsheet } from './spreadsheet-picker';
+import { type DownloadRequest, openDownloadStream } from '@/device/download';
+import type { LocalFile } from '@/device/local-file';
+import { type PickedFile, pickSpreadsheet } from '@/device/spreadsheet-picker';
 
 export interface Documents {
   pickSpreadsheet(): Promise<PickedFile | null>;

@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 
-import type { Unsubscribe } from './subscription';
+import type { Unsubscribe } from '@/device/subscription';
 
 export interface ForegroundMonitor {
   isForeground(): boolean;

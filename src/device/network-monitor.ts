@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 
-import type { Unsubscribe } from './subscription';
+import type { Unsubscribe } from '@/device/subscription';
 
 export interface NetworkMonitor {
   /** Reports the current link and each change. A link does not prove that the server answers. */

@@ -1,8 +1,8 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { getPermissionState, type PermissionState } from './permission';
-import type { Unsubscribe } from './subscription';
+import { getPermissionState, type PermissionState } from '@/device/permission';
+import type { Unsubscribe } from '@/device/subscription';
 
 export interface Reminder {
   id: string;

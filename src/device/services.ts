@@ -1,16 +1,16 @@
 import type { ComponentType } from 'react';
 
-import type { ApiConnection } from './api-connection';
-import type { Camera } from './camera';
-import type { DateTimePickerProps } from './date-time-picker';
-import type { Documents } from './documents';
-import type { ForegroundMonitor } from './foreground-monitor';
-import type { KeyValueStorage } from './key-value-storage';
-import type { LocalFile } from './local-file';
-import type { NetworkMonitor } from './network-monitor';
-import type { PhotoStore } from './photo-store';
-import type { Reminders } from './reminders';
-import type { TokenStore } from './token-store';
+import type { ApiConnection } from '@/device/api-connection';
+import type { Camera } from '@/device/camera';
+import type { DateTimePickerProps } from '@/device/date-time-picker';
+import type { Documents } from '@/device/documents';
+import type { ForegroundMonitor } from '@/device/foreground-monitor';
+import type { KeyValueStorage } from '@/device/key-value-storage';
+import type { LocalFile } from '@/device/local-file';
+import type { NetworkMonitor } from '@/device/network-monitor';
+import type { PhotoStore } from '@/device/photo-store';
+import type { Reminders } from '@/device/reminders';
+import type { TokenStore } from '@/device/token-store';
 
 /** Everything that the app needs from outside JavaScript. The entry point supplies it. */
 export interface Services {

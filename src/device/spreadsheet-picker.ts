@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import type { LocalFile } from './local-file';
+import type { LocalFile } from '@/device/local-file';
 
 // Android's file providers disagree on the type of a CSV file; the server reads the content.
 const SPREADSHEET_TYPES = [

@@ -4,7 +4,7 @@ import { useSessionSelector } from '@/context/data-provider';
 import { useServices } from '@/context/services';
 import type { LocalFile } from '@/device/local-file';
 
-import { useSyncEngine } from './use-sync-engine';
+import { useSyncEngine } from '@/hooks/use-sync-engine';
 
 /** The API, authenticated as the signed-in user. */
 export function useApi(): Api {

@@ -16,7 +16,7 @@ import type { AuthState } from '@/context/auth-controller';
 import { useAuthController } from '@/context/data-provider';
 import { useServices } from '@/context/services';
 
-import { useOnlineWrite, type WriteFields } from './use-online-write';
+import { useOnlineWrite, type WriteFields } from '@/hooks/use-online-write';
 
 export function useAuthState(): Omit<AuthState, 'session'> {
   return useStore(

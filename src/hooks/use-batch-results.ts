@@ -4,7 +4,7 @@ import type { Tool } from '@/api/generated';
 import type { QueueItem } from '@/sync/queue-items';
 import { isAccepted, type SubmitOutcome } from '@/sync/submitter';
 
-import { useQueue } from './use-queue';
+import { useQueue } from '@/hooks/use-queue';
 
 /** What became of one tool in a batch check-out or return. */
 export interface BatchResult {

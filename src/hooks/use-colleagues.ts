@@ -4,8 +4,8 @@ import type { Api } from '@/api/api';
 import { fetchAllPages } from '@/api/pages';
 import { queryKeys } from '@/api/query-keys';
 
-import { useApi } from './use-api';
-import { useSession } from './use-session';
+import { useApi } from '@/hooks/use-api';
+import { useSession } from '@/hooks/use-session';
 
 function createColleaguesQuery(api: Api) {
   return queryOptions({

@@ -1,7 +1,7 @@
 import type { Tool } from '@/api/generated';
 import { getToolCommands, type ToolCommand } from '@/lib/tool-commands';
 
-import { useSession } from './use-session';
+import { useSession } from '@/hooks/use-session';
 
 export function useIsCommandAvailable(tool: Tool, command: ToolCommand): boolean {
   const { user } = useSession();

@@ -2,9 +2,9 @@ import type { EventPage } from '@/api/generated';
 import { queryKeys } from '@/api/query-keys';
 import { type EventFilter, matchesEventFilter, prependPendingRows } from '@/lib/pending-rows';
 
-import { useApi } from './use-api';
-import { usePagedQuery } from './use-paged-query';
-import { usePendingEvents } from './use-pending-rows';
+import { useApi } from '@/hooks/use-api';
+import { usePagedQuery } from '@/hooks/use-paged-query';
+import { usePendingEvents } from '@/hooks/use-pending-rows';
 
 function useEventPages(
   queryKey: unknown[],

@@ -4,7 +4,7 @@ import { buildExportFileRequest, type ExportRequest } from '@/api/exports';
 import { queryKeys } from '@/api/query-keys';
 import type { EventFilter } from '@/lib/pending-rows';
 
-import { useApi, useDownloadFile } from './use-api';
+import { useApi, useDownloadFile } from '@/hooks/use-api';
 
 export function useExportRowCounts(filter: EventFilter) {
   const api = useApi();

@@ -8,8 +8,8 @@ import { useServices } from '@/context/services';
 import type { Documents } from '@/device/documents';
 import type { LocalFile } from '@/device/local-file';
 
-import { useApi } from './use-api';
-import { useOnlineWrite, type WriteFields } from './use-online-write';
+import { useApi } from '@/hooks/use-api';
+import { useOnlineWrite, type WriteFields } from '@/hooks/use-online-write';
 
 export type ImportOptions = WriteFields<ImportRequest>;
 

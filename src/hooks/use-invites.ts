@@ -4,8 +4,8 @@ import type { CreateInviteRequest, InviteBatchRequest } from '@/api/generated';
 import { fetchAllPages } from '@/api/pages';
 import { queryKeys } from '@/api/query-keys';
 
-import { useApi } from './use-api';
-import { useOnlineWrite, type WriteFields } from './use-online-write';
+import { useApi } from '@/hooks/use-api';
+import { useOnlineWrite, type WriteFields } from '@/hooks/use-online-write';
 
 /** Pending invites, sorted by email address. For admins only. */
 export function useInvites() {

@@ -4,8 +4,8 @@ import { buildLabelFileRequest } from '@/api/labels';
 import { useServices } from '@/context/services';
 import { buildPdfRequest, type LabelBatch } from '@/lib/label-batch';
 
-import { useDownloadFile } from './use-api';
-import { useOnlineWrite } from './use-online-write';
+import { useDownloadFile } from '@/hooks/use-api';
+import { useOnlineWrite } from '@/hooks/use-online-write';
 
 export type LabelDestination = 'printer' | 'share_sheet';
 

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useServices } from '@/context/services';
 import { OnlineWriter, type WriteContext } from '@/sync/online-writer';
 
-import { useSyncEngine } from './use-sync-engine';
+import { useSyncEngine } from '@/hooks/use-sync-engine';
 
 export type WriteFields<Request> = Omit<Request, 'client_id'>;
 

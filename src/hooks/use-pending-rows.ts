@@ -5,7 +5,7 @@ import {
   type TicketRow,
 } from '@/lib/pending-rows';
 
-import { useSyncEngine, useSyncState } from './use-sync-engine';
+import { useSyncEngine, useSyncState } from '@/hooks/use-sync-engine';
 
 /** The events that the waiting actions will append, newest first. */
 export function usePendingEvents(): EventRow[] {

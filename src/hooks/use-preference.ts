@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useServices } from '@/context/services';
 import { getPreferenceKey } from '@/db/storage-keys';
 
-import { useSession } from './use-session';
+import { useSession } from '@/hooks/use-session';
 
 type PreferenceName = 'first-steps' | 'label-sheet' | 'scan-mode';
 

@@ -8,7 +8,7 @@ import { convertToProblemReport, discardAction, retryAction } from '@/sync/faile
 import { createQueueItem, needsAttention, type QueueItem } from '@/sync/queue-items';
 import type { SyncState } from '@/sync/sync-store';
 
-import { useSyncEngine, useSyncState } from './use-sync-engine';
+import { useSyncEngine, useSyncState } from '@/hooks/use-sync-engine';
 
 export interface QueueCounts {
   /** Every action on the phone, for the sign-out warning. */

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import type { Colleague, Tool } from '@/api/generated';
 import { listBatchItems, type BatchEntry, type BatchItem } from '@/lib/scan-batch';
 
-import { createBatchResult, type BatchResult } from './use-batch-results';
-import { useSession } from './use-session';
-import { useSubmitAction } from './use-submit-action';
-import { useToolsById } from './use-tools';
+import { createBatchResult, type BatchResult } from '@/hooks/use-batch-results';
+import { useSession } from '@/hooks/use-session';
+import { useSubmitAction } from '@/hooks/use-submit-action';
+import { useToolsById } from '@/hooks/use-tools';
 
 export type ScanBatch = ReturnType<typeof useScanBatch>;
 

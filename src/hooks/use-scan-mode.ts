@@ -1,4 +1,4 @@
-import { usePreference } from './use-preference';
+import { usePreference } from '@/hooks/use-preference';
 
 export type ScanMode = 'single' | 'batch';
 

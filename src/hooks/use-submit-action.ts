@@ -2,8 +2,8 @@ import { useEffect, useRef, useState } from 'react';
 
 import type { ActionInput, SubmitOutcome } from '@/sync/submitter';
 
-import { useSession } from './use-session';
-import { useSyncEngine } from './use-sync-engine';
+import { useSession } from '@/hooks/use-session';
+import { useSyncEngine } from '@/hooks/use-sync-engine';
 
 /** Submits field work from one form, online or not. `submitAction` never rejects. */
 export function useSubmitAction() {

@@ -3,7 +3,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import type { SyncState } from '@/sync/sync-store';
 
-import { useSyncEngine, useSyncState } from './use-sync-engine';
+import { useSyncEngine, useSyncState } from '@/hooks/use-sync-engine';
 
 export interface SyncStatus {
   /** Whether the server answered the latest request. */

@@ -17,10 +17,10 @@ import { queryKeys } from '@/api/query-keys';
 import { prependPendingRows } from '@/lib/pending-rows';
 import { appendComment } from '@/lib/ticket-state';
 
-import { useApi } from './use-api';
-import { useOnlineWrite, type WriteFields } from './use-online-write';
-import { usePagedQuery } from './use-paged-query';
-import { usePendingTickets } from './use-pending-rows';
+import { useApi } from '@/hooks/use-api';
+import { useOnlineWrite, type WriteFields } from '@/hooks/use-online-write';
+import { usePagedQuery } from '@/hooks/use-paged-query';
+import { usePendingTickets } from '@/hooks/use-pending-rows';
 
 export type TicketChanges = WriteFields<UpdateTicketRequest>;
 

@@ -1,6 +1,6 @@
 import type { ChangeDueTimeRequest, Tool } from '@/api/generated';
 
-import { useOnlineWrite, type WriteFields } from './use-online-write';
+import { useOnlineWrite, type WriteFields } from '@/hooks/use-online-write';
 
 export function useChangeDueTime(toolId: string) {
   return useOnlineWrite((fields: WriteFields<ChangeDueTimeRequest>, { api, clientId }) =>

@@ -3,8 +3,8 @@ import { useNavigation } from 'expo-router';
 
 import type { Tool } from '@/api/generated';
 
-import { useSyncStatus } from './use-sync-status';
-import { useToolLookup } from './use-tools';
+import { useSyncStatus } from '@/hooks/use-sync-status';
+import { useToolLookup } from '@/hooks/use-tools';
 
 interface ToolResolverOptions {
   findTool: (text: string) => Tool | undefined;

@@ -7,10 +7,10 @@ import { prependPendingRows } from '@/lib/pending-rows';
 import { searchTools, type ToolFilter } from '@/lib/tool-search';
 import { countTools, type ToolCounts } from '@/lib/tool-state';
 
-import { useApi } from './use-api';
-import { useNow } from './use-now';
-import { usePendingTickets } from './use-pending-rows';
-import { useSyncEngine, useSyncState } from './use-sync-engine';
+import { useApi } from '@/hooks/use-api';
+import { useNow } from '@/hooks/use-now';
+import { usePendingTickets } from '@/hooks/use-pending-rows';
+import { useSyncEngine, useSyncState } from '@/hooks/use-sync-engine';
 
 /** The cached tools that match `filter`, sorted by name, with pending actions applied. */
 export function useTools(filter?: ToolFilter): Tool[] {

@@ -1,6 +1,6 @@
 import type { AcceptTransferRequest } from '@/api/generated';
 
-import { useOnlineWrite, type WriteFields } from './use-online-write';
+import { useOnlineWrite, type WriteFields } from '@/hooks/use-online-write';
 
 interface EndTransferInput {
   operation: 'cancelTransfer' | 'declineTransfer';

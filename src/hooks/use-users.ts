@@ -4,8 +4,8 @@ import type { CheckInAndDeactivateRequest, UpdateUserRequest, User } from '@/api
 import { fetchAllPages } from '@/api/pages';
 import { queryKeys } from '@/api/query-keys';
 
-import { useApi } from './use-api';
-import { useOnlineWrite, type WriteFields } from './use-online-write';
+import { useApi } from '@/hooks/use-api';
+import { useOnlineWrite, type WriteFields } from '@/hooks/use-online-write';
 
 /** Active and deactivated users, sorted by name. For admins only. */
 export function useUsers() {

@@ -1,7 +1,7 @@
 import type { Tool } from '@/api/generated';
 import { formatDayAndTime } from '@/lib/dates';
 
-import { formatCount } from './text';
+import { formatCount } from '@/lib/text';
 
 /** Why `tool` cannot be checked out, or null if it can. */
 export function describeCheckOutRefusal(tool: Tool, userId: string): string | null {

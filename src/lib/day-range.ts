@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-import { formatDate, isSameDay } from './dates';
+import { formatDate, isSameDay } from '@/lib/dates';
 
 /** Local days, both included. Each is any instant of its day, in epoch milliseconds. */
 export interface DayRange {

@@ -1,6 +1,6 @@
 import type { ImportColumn, ImportField, ImportReport } from '@/api/generated';
 
-import { formatCount, formatNumber } from './text';
+import { formatCount, formatNumber } from '@/lib/text';
 
 /** The index of the column that fills each field. */
 export type ColumnMapping = Partial<Record<ImportField, number>>;

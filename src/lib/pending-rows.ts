@@ -1,6 +1,6 @@
 import type { Event, EventType, ListEventsData, Ticket } from '@/api/generated';
 
-import { getTicketFields, type PendingAction, type PendingPhoto } from './pending-action';
+import { getTicketFields, type PendingAction, type PendingPhoto } from '@/lib/pending-action';
 
 /** What a row from the queue has, and a row from the server lacks. */
 export interface PendingFields {

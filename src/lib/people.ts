@@ -1,7 +1,7 @@
 import type { Invite, User } from '@/api/generated';
 
-import { createTextMatcher, foldText } from './search-text';
-import { formatNumber, joinDetails } from './text';
+import { createTextMatcher, foldText } from '@/lib/search-text';
+import { formatNumber, joinDetails } from '@/lib/text';
 
 /** A row of the Users screen. */
 export type Person =

@@ -1,6 +1,6 @@
 import type { Tool } from '@/api/generated';
 
-import { joinDetails } from './text';
+import { joinDetails } from '@/lib/text';
 
 /** iOS keeps no more scheduled notifications than this. */
 const MAX_REMINDER_COUNT = 64;

@@ -1,7 +1,7 @@
 import type { Condition, Tool } from '@/api/generated';
 import { isToolMissing } from '@/lib/tool-state';
 
-import { describeCheckOutRefusal } from './custody-text';
+import { describeCheckOutRefusal } from '@/lib/custody-text';
 
 /** What the user has entered for one scanned tool. */
 export interface BatchEntry {

@@ -1,6 +1,6 @@
 import type { CurrentUser, Tool } from '@/api/generated';
 
-import { isToolMissing } from './tool-state';
+import { isToolMissing } from '@/lib/tool-state';
 
 /** In the order of the menu. */
 const TOOL_COMMANDS = [

@@ -1,6 +1,6 @@
 import type { Tool } from '@/api/generated';
 
-import { foldText } from './search-text';
+import { foldText } from '@/lib/search-text';
 
 /** A tool with the keys that sorting and search need, computed once per version of the tool. */
 export interface ToolEntry {

@@ -1,7 +1,7 @@
 import type { Tool } from '@/api/generated';
 
-import { isAscii } from './search-text';
-import { type ToolEntry, updateToolEntries } from './tool-entries';
+import { isAscii } from '@/lib/search-text';
+import { type ToolEntry, updateToolEntries } from '@/lib/tool-entries';
 
 function normaliseTag(tag: string): string {
   return (isAscii(tag) ? tag : tag.normalize('NFC')).trim().toLowerCase();

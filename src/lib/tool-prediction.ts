@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 
 import type { ErrorCode, Tool } from '@/api/generated';
 
-import type { ActionDetails, PendingAction, PendingPhoto } from './pending-action';
+import type { ActionDetails, PendingAction, PendingPhoto } from '@/lib/pending-action';
 
 /** The part of a `PendingAction` that decides its effect on a tool. */
 export type ToolAction = ActionDetails &

@@ -1,6 +1,6 @@
 import type { Tool } from '@/api/generated';
 
-import { createTextMatcher, foldText } from './search-text';
+import { createTextMatcher, foldText } from '@/lib/search-text';
 
 export type SuggestedAttribute = 'category' | 'location';
 

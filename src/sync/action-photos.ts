@@ -1,6 +1,6 @@
 import type { PendingAction, PendingPhoto } from '@/lib/pending-action';
 
-import type { SyncServices } from './sync-store';
+import type { SyncServices } from '@/sync/sync-store';
 
 /** The photo files of one user's queued actions. */
 export class ActionPhotos {

@@ -1,8 +1,8 @@
 import type { ActionRepository } from '@/db/action-repository';
 import { isActionFailed, type PendingAction } from '@/lib/pending-action';
 
-import { type ActionPhotos, getFileNames } from './action-photos';
-import type { SyncStore } from './sync-store';
+import { type ActionPhotos, getFileNames } from '@/sync/action-photos';
+import type { SyncStore } from '@/sync/sync-store';
 
 type ActionProgress = Pick<
   PendingAction,

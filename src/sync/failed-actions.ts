@@ -1,8 +1,8 @@
 import { MAX_PHOTO_COUNT } from '@/constants/limits';
 import { findParentCheckOut, isActionFailed, type PendingPhoto } from '@/lib/pending-action';
 
-import { type ActionQueue, NOT_ATTEMPTED } from './action-queue';
-import { findLinkedActions } from './queue-items';
+import { type ActionQueue, NOT_ATTEMPTED } from '@/sync/action-queue';
+import { findLinkedActions } from '@/sync/queue-items';
 
 // Each function here keeps the action's `client_id`. The server stores nothing for a refusal, so
 // the id is free; and if a delayed attempt was committed, the id prevents a duplicate.

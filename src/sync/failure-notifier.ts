@@ -1,8 +1,8 @@
 import type { Unsubscribe } from '@/device/subscription';
 import type { PendingAction } from '@/lib/pending-action';
 
-import { isActionStalled } from './queue-items';
-import type { SyncStore } from './sync-store';
+import { isActionStalled } from '@/sync/queue-items';
+import type { SyncStore } from '@/sync/sync-store';
 
 type FailureListener = (action: PendingAction) => void;
 

@@ -3,7 +3,7 @@ import { hasErrorCode } from '@/api/errors';
 import type { Tool } from '@/api/generated';
 import { toolSchema } from '@/api/tool-schema';
 
-import type { SyncEngine } from './sync-engine';
+import type { SyncEngine } from '@/sync/sync-engine';
 
 export interface WriteContext {
   api: Api;

@@ -5,7 +5,7 @@ import {
   type PendingPhoto,
 } from '@/lib/pending-action';
 
-import type { SyncState } from './sync-store';
+import type { SyncState } from '@/sync/sync-store';
 
 /** One row of the offline queue screen. */
 export interface QueueItem {

@@ -4,9 +4,9 @@ import type { Tool } from '@/api/generated';
 import { coalesceCalls } from '@/lib/coalesce';
 import type { PendingAction } from '@/lib/pending-action';
 
-import type { ActionQueue } from './action-queue';
-import { MissingPhotoError, sendAction } from './send-action';
-import type { SyncStore } from './sync-store';
+import type { ActionQueue } from '@/sync/action-queue';
+import { MissingPhotoError, sendAction } from '@/sync/send-action';
+import type { SyncStore } from '@/sync/sync-store';
 
 interface ReplayerOptions {
   api: Api;

@@ -3,7 +3,7 @@ import type { Tool } from '@/api/generated';
 import { toolSchema } from '@/api/tool-schema';
 import type { PendingAction, PendingPhoto } from '@/lib/pending-action';
 
-import type { ActionQueue } from './action-queue';
+import type { ActionQueue } from '@/sync/action-queue';
 
 export class MissingPhotoError extends Error {
   constructor(

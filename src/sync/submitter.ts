@@ -7,11 +7,11 @@ import {
 } from '@/lib/pending-action';
 import type { ToolIndex } from '@/lib/tool-index';
 
-import { type ActionQueue, NOT_ATTEMPTED } from './action-queue';
-import type { FailureNotifier } from './failure-notifier';
-import { findLinkedActions, getReason } from './queue-items';
-import type { Replayer } from './replayer';
-import type { SyncStore } from './sync-store';
+import { type ActionQueue, NOT_ATTEMPTED } from '@/sync/action-queue';
+import type { FailureNotifier } from '@/sync/failure-notifier';
+import { findLinkedActions, getReason } from '@/sync/queue-items';
+import type { Replayer } from '@/sync/replayer';
+import type { SyncStore } from '@/sync/sync-store';
 
 export type ActionInput = ActionDetails & {
   toolId: string;

@@ -7,15 +7,15 @@ import type { Unsubscribe } from '@/device/subscription';
 import { throttleCalls } from '@/lib/coalesce';
 import type { ToolIndex } from '@/lib/tool-index';
 
-import { ActionPhotos } from './action-photos';
-import { ActionQueue } from './action-queue';
-import { FailureNotifier } from './failure-notifier';
-import { Replayer } from './replayer';
-import { Submitter } from './submitter';
-import { createSyncStore, type SyncServices } from './sync-store';
-import { subscribeToTriggers } from './sync-triggers';
-import { ToolCache } from './tool-cache';
-import { ToolView } from './tool-view';
+import { ActionPhotos } from '@/sync/action-photos';
+import { ActionQueue } from '@/sync/action-queue';
+import { FailureNotifier } from '@/sync/failure-notifier';
+import { Replayer } from '@/sync/replayer';
+import { Submitter } from '@/sync/submitter';
+import { createSyncStore, type SyncServices } from '@/sync/sync-store';
+import { subscribeToTriggers } from '@/sync/sync-triggers';
+import { ToolCache } from '@/sync/tool-cache';
+import { ToolView } from '@/sync/tool-view';
 
 export interface SyncEngineOptions {
   services: SyncServices;

@@ -1,7 +1,7 @@
 import type { Unsubscribe } from '@/device/subscription';
 import { throttleCalls } from '@/lib/coalesce';
 
-import type { SyncServices } from './sync-store';
+import type { SyncServices } from '@/sync/sync-store';
 
 interface TriggerHandlers {
   /** On start, foreground and each new network link. */

@@ -4,7 +4,7 @@ import type { Tool, ToolPage } from '@/api/generated';
 import type { ToolRepository, ToolSnapshot } from '@/db/tool-repository';
 import { coalesceCalls } from '@/lib/coalesce';
 
-import type { SyncStore } from './sync-store';
+import type { SyncStore } from '@/sync/sync-store';
 
 interface ToolCacheOptions {
   api: Api;

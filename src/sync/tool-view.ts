@@ -3,7 +3,7 @@ import type { PendingAction } from '@/lib/pending-action';
 import { ToolIndex } from '@/lib/tool-index';
 import { predictTool } from '@/lib/tool-prediction';
 
-import type { SyncStore } from './sync-store';
+import type { SyncStore } from '@/sync/sync-store';
 
 function selectToolIdsOnlyIn(
   actions: readonly PendingAction[],
