@@ -4,7 +4,7 @@ import { expect, test } from '@playwright/test';
 
 import type { Api } from '@/api/api';
 
-import { BACKENDS, createCompany, signIn, uploadPhoto } from './support/contract-backends';
+import { BACKENDS, seedOrganisation, signIn, uploadPhoto } from './support/contract-backends';
 import { createEmail } from './support/server';
 
 const HOUR_MS = 3_600_000;
@@ -35,7 +35,7 @@ for (const [name, createBackend] of Object.entries(BACKENDS)) {
 
     test('admits an invited user, with a suggested name', async () => {
       const backend = createBackend();
-      const { admin } = await createCompany(backend);
+      const { admin } = await seedOrganisation(backend);
       const email = createEmail('ana');
       await admin.createInvite({ ...createWrite(), email: email.toUpperCase(), role: 'employee' });
 
@@ -49,7 +49,7 @@ for (const [name, createBackend] of Object.entries(BACKENDS)) {
     });
 
     test('refuses a token after logout', async () => {
-      const { admin } = await createCompany(createBackend());
+      const { admin } = await seedOrganisation(createBackend());
 
       await admin.logOut();
 
@@ -60,7 +60,7 @@ for (const [name, createBackend] of Object.entries(BACKENDS)) {
     });
 
     test("refuses an employee an admin's route", async () => {
-      const { employee } = await createCompany(createBackend());
+      const { employee } = await seedOrganisation(createBackend());
 
       await expect(employee.listUsers({})).rejects.toMatchObject({
         status: 403,
@@ -69,7 +69,7 @@ for (const [name, createBackend] of Object.entries(BACKENDS)) {
     });
 
     test('names the holder to the second check-out', async () => {
-      const { admin, employee, drill } = await createCompany(createBackend());
+      const { admin, employee, drill } = await seedOrganisation(createBackend());
       await checkOut(employee, drill.id);
 
       await expect(checkOut(admin, drill.id)).rejects.toMatchObject({
@@ -79,7 +79,7 @@ for (const [name, createBackend] of Object.entries(BACKENDS)) {
     });
 
     test('answers a repeated client_id with the first response', async () => {
-      const { employee, drill } = await createCompany(createBackend());
+      const { employee, drill } = await seedOrganisation(createBackend());
       const request = { ...createWrite(), condition: 'good' as const };
       const firstResponse = await employee.checkOutTool(drill.id, request);
       await employee.checkInTool(drill.id, await buildCheckIn(employee));
@@ -89,7 +89,7 @@ for (const [name, createBackend] of Object.entries(BACKENDS)) {
     });
 
     test('refuses a repeated client_id with another body', async () => {
-      const { admin, drill } = await createCompany(createBackend());
+      const { admin, drill } = await seedOrganisation(createBackend());
       const write = createWrite();
       await admin.updateTool(drill.id, { ...write, name: 'Drill' });
 
@@ -99,7 +99,7 @@ for (const [name, createBackend] of Object.entries(BACKENDS)) {
     });
 
     test("accepts a refused check-in's client_id for a problem report", async () => {
-      const { employee, drill } = await createCompany(createBackend());
+      const { employee, drill } = await seedOrganisation(createBackend());
       const checkIn = await buildCheckIn(employee);
       await expect(employee.checkInTool(drill.id, checkIn)).rejects.toMatchObject({
         code: 'not_holder',
@@ -117,7 +117,7 @@ for (const [name, createBackend] of Object.entries(BACKENDS)) {
     });
 
     test('returns only the changed tools after a cursor', async () => {
-      const { admin, employee, drill } = await createCompany(createBackend());
+      const { admin, employee, drill } = await seedOrganisation(createBackend());
       await admin.createTool({ ...createWrite(), name: 'Saw', asset_tag: 'S-01' });
       const firstPage = await employee.listTools({});
       const heldDrill = await checkOut(admin, drill.id);
@@ -129,7 +129,7 @@ for (const [name, createBackend] of Object.entries(BACKENDS)) {
     });
 
     test('refuses a check-in that names an earlier loan', async () => {
-      const { employee, drill } = await createCompany(createBackend());
+      const { employee, drill } = await seedOrganisation(createBackend());
       await checkOut(employee, drill.id);
       const checkIn = { ...(await buildCheckIn(employee)), checkout_id: randomUUID() };
 
@@ -139,7 +139,7 @@ for (const [name, createBackend] of Object.entries(BACKENDS)) {
     });
 
     test("refuses a check-out from before another user's loan", async () => {
-      const { admin, employee, drill } = await createCompany(createBackend());
+      const { admin, employee, drill } = await seedOrganisation(createBackend());
       await checkOut(admin, drill.id);
       await admin.checkInTool(drill.id, await buildCheckIn(admin));
       const occurred_at = new Date(Date.now() - HOUR_MS).toISOString();
@@ -154,7 +154,7 @@ for (const [name, createBackend] of Object.entries(BACKENDS)) {
     });
 
     test('takes a faulty return through repair and back into service', async () => {
-      const { admin, employee, drill } = await createCompany(createBackend());
+      const { admin, employee, drill } = await seedOrganisation(createBackend());
       await checkOut(employee, drill.id);
       const checkIn = await buildCheckIn(employee);
       const ticket = { title: 'Smokes', severity: 'low' as const };
@@ -179,7 +179,7 @@ for (const [name, createBackend] of Object.entries(BACKENDS)) {
     });
 
     test('refuses to deactivate a holder', async () => {
-      const { admin, employee, drill } = await createCompany(createBackend());
+      const { admin, employee, drill } = await seedOrganisation(createBackend());
       const { holder_id } = await checkOut(employee, drill.id);
 
       const update = admin.updateUser(holder_id!, { ...createWrite(), active: false });
@@ -189,7 +189,7 @@ for (const [name, createBackend] of Object.entries(BACKENDS)) {
 
     test('announces a write to a subscriber', async () => {
       const backend = createBackend();
-      const { admin, drill, employeeToken } = await createCompany(backend);
+      const { admin, drill, employeeToken } = await seedOrganisation(backend);
       let changeCount = 0;
       const unsubscribe = backend.connection.subscribeToChanges({
         baseUrl: backend.connection.baseUrl,

@@ -15,7 +15,7 @@ from werkzeug.serving import make_server
 
 from dev.server.app import create_dev_app
 from dev.server.databases import DATABASE_URL, create_database_if_missing, create_temporary_database
-from dev.server.demo.seed import seed_demo_company
+from dev.server.demo.seed import seed_demo_organisation
 from dev.server.mailbox import Mailbox, run_smtp_server
 from pegboard.migrations import create_alembic_config, upgrade_database
 
@@ -42,7 +42,7 @@ def seed_empty_database(app: Flask, database_url: str, mailbox: Mailbox) -> None
             return
         print("Creating the demo company...", flush=True)
         connection.execute("CREATE TABLE IF NOT EXISTS unfinished_seed ()")
-        seed_demo_company(app, mailbox)
+        seed_demo_organisation(app, mailbox)
         connection.execute("DROP TABLE unfinished_seed")
     mailbox.messages.clear()
 

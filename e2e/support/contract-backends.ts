@@ -45,8 +45,8 @@ export async function signIn({ connection, readCode }: Backend, email: string) {
   return { api: createApi(services, { token }), token, user };
 }
 
-/** Creates, through the API alone, a company with an admin, the employee Luis and one drill. */
-export async function createCompany(backend: Backend) {
+/** Creates, through the API alone, an organisation with an admin, the employee Luis and a drill. */
+export async function seedOrganisation(backend: Backend) {
   const { api: admin } = await signIn(backend, createEmail('dana'));
   await admin.createOrganisation({ client_id: randomUUID(), name: 'Shop A' });
   const email = createEmail('luis');

@@ -22,11 +22,11 @@ interface ErrorText {
   remedy?: string;
 }
 
-const CHECK_CONNECTION = 'Check your connection and try again.';
+const CONNECTION_REMEDY = 'Check your connection and try again.';
 
 const ERROR_TEXTS: Partial<Record<ApiError['code'], ErrorText>> = {
-  network_error: { cause: "Can't reach the server.", remedy: CHECK_CONNECTION },
-  timeout: { cause: 'The server took too long to answer.', remedy: CHECK_CONNECTION },
+  network_error: { cause: "Can't reach the server.", remedy: CONNECTION_REMEDY },
+  timeout: { cause: 'The server took too long to answer.', remedy: CONNECTION_REMEDY },
   unexpected_reply: {
     cause: "Can't reach the server. If you're on Wi-Fi, it may need you to sign in.",
   },

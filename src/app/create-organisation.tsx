@@ -11,7 +11,7 @@ import { Button } from '@/components/ui/button';
 import { MAX_LENGTH } from '@/constants/limits';
 import { useAuthState, useCreateOrganisation, useSignOut } from '@/hooks/use-auth';
 import { getDeviceTimeZone } from '@/lib/dates';
-import { displayNameSchema, organisationNameSchema } from '@/lib/form-fields';
+import { displayNameSchema, organisationNameSchema } from '@/lib/account-fields';
 import { suggestDisplayName } from '@/lib/text';
 import { findTimeZone } from '@/lib/time-zones';
 

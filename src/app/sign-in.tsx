@@ -10,7 +10,7 @@ import { Banner, ErrorBanner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { MAX_LENGTH } from '@/constants/limits';
 import { useAuthState, useRequestCode } from '@/hooks/use-auth';
-import { emailSchema } from '@/lib/form-fields';
+import { emailSchema } from '@/lib/account-fields';
 
 const formSchema = z.object({ email: emailSchema });
 

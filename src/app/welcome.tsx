@@ -9,7 +9,7 @@ import { ErrorBanner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { useSignOut, useUpdateProfile } from '@/hooks/use-auth';
 import { useSession } from '@/hooks/use-session';
-import { displayNameSchema } from '@/lib/form-fields';
+import { displayNameSchema } from '@/lib/account-fields';
 
 const formSchema = z.object({ display_name: displayNameSchema });
 

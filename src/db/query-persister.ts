@@ -34,7 +34,7 @@ function trimQuery(query: PersistedQuery): PersistedQuery {
 }
 
 /** Keeps the most recently fetched queries that fit in `MAX_TEXT_LENGTH`. */
-function serializeClient(client: PersistedClient): string {
+function serialiseClient(client: PersistedClient): string {
   const newestFirst = client.clientState.queries
     .map(trimQuery)
     .sort((left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt);
@@ -54,6 +54,6 @@ export function createQueryPersister(storage: KeyValueStorage, userId: string): 
   return createAsyncStoragePersister({
     storage,
     key: getCacheKey(userId, 'queries'),
-    serialize: serializeClient,
+    serialize: serialiseClient,
   });
 }

@@ -8,14 +8,13 @@ export interface DateTimePickerProps {
   mode: 'date' | 'time';
   value: Date;
   minimumDate?: Date;
-  maximumDate?: Date;
   onChange: (value: Date) => void;
   /** Android's dialog has closed, with or without a choice: unmount the picker. */
   onClose: () => void;
 }
 
 function AndroidDialog(props: DateTimePickerProps): null {
-  const { mode, value, minimumDate, maximumDate, onChange, onClose } = props;
+  const { mode, value, minimumDate, onChange, onClose } = props;
 
   const finishDialog = useEffectEvent((date?: Date) => {
     onClose();
@@ -27,7 +26,6 @@ function AndroidDialog(props: DateTimePickerProps): null {
       mode,
       value,
       minimumDate,
-      maximumDate,
       onValueChange: (_event, date) => finishDialog(date),
       onDismiss: () => finishDialog(),
     }),
@@ -49,7 +47,6 @@ function IosPicker(props: DateTimePickerProps): ReactElement {
       display={props.mode === 'date' ? 'inline' : 'spinner'}
       value={props.value}
       minimumDate={props.minimumDate}
-      maximumDate={props.maximumDate}
       onValueChange={(_event, date) => props.onChange(date)}
     />
   );

@@ -10,10 +10,10 @@ export interface TokenStore {
 const TOKEN_KEY = 'session-token';
 
 // Readable when iOS launches the app on a locked phone, and never restored onto another phone.
-const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const tokenStore: TokenStore = {
-  getToken: () => SecureStore.getItemAsync(TOKEN_KEY, OPTIONS),
-  setToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, OPTIONS),
-  clearToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, OPTIONS),
+  getToken: () => SecureStore.getItemAsync(TOKEN_KEY, KEYCHAIN_OPTIONS),
+  setToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, KEYCHAIN_OPTIONS),
+  clearToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, KEYCHAIN_OPTIONS),
 };

@@ -2,12 +2,12 @@ import { StyleSheet, useColorScheme } from 'react-native';
 
 import { THEMES, type Theme } from '@/constants/theme';
 
-export function useThemeName(): keyof typeof THEMES {
+export function useColorMode(): keyof typeof THEMES {
   return useColorScheme() === 'dark' ? 'dark' : 'light';
 }
 
 export function useTheme(): Theme {
-  return THEMES[useThemeName()];
+  return THEMES[useColorMode()];
 }
 
 /** Builds one style sheet per theme, and returns a hook that selects the current one. */
@@ -19,6 +19,6 @@ export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>
     dark: StyleSheet.create(buildStyles(THEMES.dark)),
   };
   return function useStyles() {
-    return styleSheets[useThemeName()];
+    return styleSheets[useColorMode()];
   };
 }

@@ -2,12 +2,12 @@ import { z } from 'zod';
 
 import { MIN_LENGTH } from '@/constants/limits';
 
-const CONDITION_REQUIRED = "Choose the tool's condition";
+const CONDITION_REQUIRED_MESSAGE = "Choose the tool's condition";
 
 const conditionSchema = z.enum(['good', 'issue', 'not_working']).nullable();
 
 export const checkOutSchema = z.object({
-  condition: conditionSchema.pipe(z.enum(['good', 'issue'], CONDITION_REQUIRED)),
+  condition: conditionSchema.pipe(z.enum(['good', 'issue'], CONDITION_REQUIRED_MESSAGE)),
   note: z.string().trim(),
 });
 
@@ -48,6 +48,6 @@ export function createCheckInSchema(isForced: boolean) {
       return;
     }
     if (photoUris.length === 0) addError('photoUris', 'Add a return photo');
-    if (condition === null) addError('condition', CONDITION_REQUIRED);
+    if (condition === null) addError('condition', CONDITION_REQUIRED_MESSAGE);
   });
 }

@@ -4,7 +4,7 @@ import type { Tool } from '@/api/generated';
 import { ActionRepository } from '@/db/action-repository';
 import { ToolRepository } from '@/db/tool-repository';
 import type { Unsubscribe } from '@/device/subscription';
-import { throttleCalls } from '@/lib/coalesce';
+import { throttleCalls } from '@/lib/throttle';
 import type { ToolIndex } from '@/lib/tool-index';
 
 import { ActionPhotos } from '@/sync/action-photos';

@@ -95,17 +95,17 @@ it('loads the next page on request', async () => {
 it('keeps the last-seen history through two restarts offline', async () => {
   const { database, drill, maya, renderDataHook, setOnline } = await createHookScenario();
   database.addEvent(drill, maya, { type: 'tool_created' });
-  async function runAppBriefly() {
+  async function loadEventsAndUnmount() {
     const { result, unmount } = await renderDataHook(() => useToolEvents(drill.id));
     await advanceTime(5000);
     unmount();
     return result.current.events;
   }
-  await runAppBriefly();
+  await loadEventsAndUnmount();
   await setOnline(false);
-  await runAppBriefly();
+  await loadEventsAndUnmount();
 
-  const events = await runAppBriefly();
+  const events = await loadEventsAndUnmount();
 
   expect(events).toMatchObject([{ type: 'tool_created' }]);
 });

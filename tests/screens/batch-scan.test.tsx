@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { CurrentUser, Tool } from '@/api/generated';
 
-import { createCrewScenario } from '../support/crew-scenario';
+import { createBaseScenario } from '../support/base-scenario';
 import {
   checkOutOnServer,
   failStorageWrites,
@@ -25,7 +25,7 @@ let drill: Tool;
 let level: Tool;
 
 beforeEach(() => {
-  ({ app, admin, employee, drill } = createCrewScenario());
+  ({ app, admin, employee, drill } = createBaseScenario());
   level = app.database.addTool({ name: 'Laser Level', asset_tag: 'M-03', qr_value: 'level' });
 });
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { CurrentUser, Tool } from '@/api/generated';
 
-import { createCrewScenario } from '../support/crew-scenario';
+import { createBaseScenario } from '../support/base-scenario';
 import {
   addPhoto,
   checkOutOnServer,
@@ -24,7 +24,7 @@ let employee: CurrentUser;
 let drill: Tool;
 
 beforeEach(() => {
-  ({ app, admin, employee, drill } = createCrewScenario());
+  ({ app, admin, employee, drill } = createBaseScenario());
   checkOutOnServer(app, drill, employee);
 });
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { CurrentUser, Tool } from '@/api/generated';
 
-import { createCrewScenario } from '../support/crew-scenario';
+import { createBaseScenario } from '../support/base-scenario';
 import {
   checkOutOnServer,
   deliverServerChanges,
@@ -25,7 +25,7 @@ let employee: CurrentUser;
 let drill: Tool;
 
 beforeEach(() => {
-  ({ app, admin, employee, drill } = createCrewScenario());
+  ({ app, admin, employee, drill } = createBaseScenario());
 });
 
 async function openSheet(user = employee) {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { CurrentUser, Tool } from '@/api/generated';
 
-import { createCrewScenario } from '../support/crew-scenario';
+import { createBaseScenario } from '../support/base-scenario';
 import { addPhoto, reportProblemOnServer } from '../support/field-steps';
 import { fillField, pressButton, pressControl, type TestApp } from '../support/render-app';
 
@@ -11,7 +11,7 @@ let employee: CurrentUser;
 let drill: Tool;
 
 beforeEach(() => {
-  ({ app, employee, drill } = createCrewScenario());
+  ({ app, employee, drill } = createBaseScenario());
 });
 
 it('opens a ticket with every field', async () => {

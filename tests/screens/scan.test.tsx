@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 
 import type { CurrentUser, Tool } from '@/api/generated';
 
-import { createCrewScenario } from '../support/crew-scenario';
+import { createBaseScenario } from '../support/base-scenario';
 import { checkOutOnServer, scanLabel } from '../support/field-steps';
 import {
   advanceTime,
@@ -19,7 +19,7 @@ let employee: CurrentUser;
 let drill: Tool;
 
 beforeEach(() => {
-  ({ app, admin, employee, drill } = createCrewScenario());
+  ({ app, admin, employee, drill } = createBaseScenario());
 });
 
 describe('a known label', () => {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { CurrentUser, Ticket, Tool } from '@/api/generated';
 
-import { createCrewScenario } from '../support/crew-scenario';
+import { createBaseScenario } from '../support/base-scenario';
 import { checkOutOnServer, reportProblemOnServer } from '../support/field-steps';
 import {
   advanceTime,
@@ -27,7 +27,7 @@ function renderTicket(user: CurrentUser) {
 }
 
 beforeEach(() => {
-  ({ app, admin, employee: reporter, drill } = createCrewScenario());
+  ({ app, admin, employee: reporter, drill } = createBaseScenario());
   ticket = addHighTicket('Damaged cord');
 });
 

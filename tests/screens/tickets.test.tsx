@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import type { CurrentUser, TicketStatus, Tool } from '@/api/generated';
 
 import { Refusal } from '../../dev/fake-api/refusal';
-import { createCrewScenario } from '../support/crew-scenario';
+import { createBaseScenario } from '../support/base-scenario';
 import { reportProblemOnServer } from '../support/field-steps';
 import { storeQueuedAction } from '../support/queued-actions';
 import { advanceTime, pressButton, pressControl, type TestApp } from '../support/render-app';
@@ -14,7 +14,7 @@ let employee: CurrentUser;
 let drill: Tool;
 
 beforeEach(() => {
-  ({ app, admin, employee, drill } = createCrewScenario());
+  ({ app, admin, employee, drill } = createBaseScenario());
 });
 
 function addTicket(user: CurrentUser, title: string, status: TicketStatus = 'open') {

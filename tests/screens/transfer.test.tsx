@@ -37,7 +37,7 @@ describe('the holder', () => {
 
   it('searches the other users, ignoring case and accents', async () => {
     app.database.addUser({ display_name: 'Luísa Brandão' });
-    await app.renderApp(app.holder, `/hand-over?toolId=${app.drill.id}`);
+    await app.renderApp(app.holder, `/offer-transfer?toolId=${app.drill.id}`);
 
     await fillField('Search by name', 'LUIS');
 
@@ -45,7 +45,7 @@ describe('the holder', () => {
   });
 
   it('is told that a handover needs a connection', async () => {
-    await app.renderApp(app.holder, `/hand-over?toolId=${app.drill.id}`);
+    await app.renderApp(app.holder, `/offer-transfer?toolId=${app.drill.id}`);
 
     await app.setOnline(false);
 
@@ -64,7 +64,7 @@ describe('the holder', () => {
 
   it('retries an offer that timed out with the same client_id', async () => {
     app.fakeApi.overrideRoute(OFFER_ROUTE, 'timeout');
-    await app.renderApp(app.holder, `/hand-over?toolId=${app.drill.id}`);
+    await app.renderApp(app.holder, `/offer-transfer?toolId=${app.drill.id}`);
     await pressControl('radio', 'Sam Okafor');
     await pressButton('Offer to Sam Okafor');
     expect(await screen.findByRole('alert')).toHaveTextContent(/took too long/);

@@ -1,6 +1,6 @@
 import type { CurrentUser, Tool } from '@/api/generated';
 
-import { createCrewScenario } from './crew-scenario';
+import { createBaseScenario } from './base-scenario';
 import { checkOutOnServer } from './field-steps';
 import { pressButton } from './render-app';
 
@@ -14,7 +14,7 @@ export function buildOffer({ id, display_name }: CurrentUser) {
 
 /** A test app whose server has Impact Drill checked out to Luis Ortega, due in three days. */
 export function createLoanScenario() {
-  const { app, admin, employee: holder, drill: availableDrill } = createCrewScenario();
+  const { app, admin, employee: holder, drill: availableDrill } = createBaseScenario();
   const { database, fakeApi } = app;
   const colleague = database.addUser({ display_name: 'Sam Okafor' });
   const drill = checkOutOnServer(app, availableDrill, holder);

@@ -15,7 +15,7 @@ const INPUT_STYLE: CSSProperties = {
 
 /** Reports a complete value and stays open, as the iOS picker does. */
 export function DateTimePicker(props: DateTimePickerProps): ReactElement {
-  const { accessibilityLabel, mode, value, minimumDate, maximumDate, onChange } = props;
+  const { accessibilityLabel, mode, value, minimumDate, onChange } = props;
   const formatInput = (date?: Date) => date && dayjs(date).format(INPUT_FORMATS[mode]);
 
   function reportChange(input: HTMLInputElement): void {
@@ -32,7 +32,6 @@ export function DateTimePicker(props: DateTimePickerProps): ReactElement {
       aria-label={accessibilityLabel}
       defaultValue={formatInput(value)}
       min={formatInput(minimumDate)}
-      max={formatInput(maximumDate)}
       onChange={(event) => reportChange(event.target)}
       style={INPUT_STYLE}
     />

@@ -21,7 +21,7 @@ from pegboard.schemas.tools import ToolSchema
 from pegboard.schemas.users import UserSchema
 
 
-def seed_demo_company(app: Flask, mailbox: Mailbox) -> None:
+def seed_demo_organisation(app: Flask, mailbox: Mailbox) -> None:
     tool_ids: dict[str, UUID] = {}
     members = {person.username: Member(app, person, tool_ids) for person in PEOPLE}
     admin = members["dana"]

@@ -36,7 +36,7 @@ def update_profile(json: UpdateProfileRequest) -> str:
 @define_endpoint(Access.SIGNED_IN, Account, HTTPStatus.CREATED)
 def create_organisation(json: CreateOrganisationRequest) -> str:
     """Create an organisation with the caller as its admin. The token stays valid."""
-    user = organisations.get_or_create_founder(
+    user = organisations.get_or_create_first_admin(
         get_session(), get_settings(), get_identity().email, json
     )
     return execute_write(json, organisations.confirm_creation, acting_user=user)

@@ -13,44 +13,44 @@ def sign_in_client(app, anonymous, mailbox):
 
 
 @pytest.fixture
-def founder(sign_in_client):
+def creator(sign_in_client):
     return sign_in_client("pat.lee@example.com")
 
 
-def test_first_address_has_no_account_yet(founder):
-    assert founder.get("/me").json == {"user": None, "organisation": None}
+def test_first_address_has_no_account_yet(creator):
+    assert creator.get("/me").json == {"user": None, "organisation": None}
 
 
-def test_token_without_organisation_cannot_list_tools(founder):
-    assert get_error(founder.get("/tools")) == (403, "organisation_required")
+def test_token_without_organisation_cannot_list_tools(creator):
+    assert get_error(creator.get("/tools")) == (403, "organisation_required")
 
 
-def test_founder_becomes_admin_with_the_same_token(founder):
-    response = founder.post("/orgs", name="Shop A", display_name="Pat")
+def test_creator_becomes_admin_with_the_same_token(creator):
+    response = creator.post("/orgs", name="Shop A", display_name="Pat")
 
     assert response.status_code == 201
     assert response.json["organisation"]["name"] == "Shop A"
-    (user,) = founder.list_all("/users")
+    (user,) = creator.list_all("/users")
     assert (user["display_name"], user["role"]) == ("Pat", "admin")
 
 
-def test_time_zone_defaults_to_utc(founder):
-    assert founder.post("/orgs", name="Shop A").json["organisation"]["time_zone"] == "UTC"
+def test_time_zone_defaults_to_utc(creator):
+    assert creator.post("/orgs", name="Shop A").json["organisation"]["time_zone"] == "UTC"
 
 
-def test_repeated_creation_returns_the_first_response(founder):
+def test_repeated_creation_returns_the_first_response(creator):
     body = {"client_id": create_id(), "name": "Shop A"}
-    first = founder.post("/orgs", **body)
+    first = creator.post("/orgs", **body)
 
-    second = founder.post("/orgs", **body)
+    second = creator.post("/orgs", **body)
 
     assert (second.status_code, second.json) == (201, first.json)
 
 
-def test_member_cannot_create_a_second_organisation(founder):
-    founder.post("/orgs", name="Shop A")
+def test_member_cannot_create_a_second_organisation(creator):
+    creator.post("/orgs", name="Shop A")
 
-    assert get_error(founder.post("/orgs", name="Shop B")) == (409, "already_member")
+    assert get_error(creator.post("/orgs", name="Shop B")) == (409, "already_member")
 
 
 def test_simultaneous_first_users_create_one_organisation(sign_in_client):

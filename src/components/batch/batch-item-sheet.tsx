@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import type { Condition } from '@/api/generated';
 import { OverlaySheet } from '@/components/nav/sheet';
-import { OpenTickets } from '@/components/tickets/open-tickets';
+import { OpenTicketsSection } from '@/components/tickets/open-tickets-section';
 import { ConditionChoice } from '@/components/tools/condition-choice';
 import { ToolTile } from '@/components/tools/tool-tile';
 import { Button } from '@/components/ui/button';
@@ -54,7 +54,7 @@ export function BatchItemSheet({ batch, item, onClose }: BatchItemSheetProps) {
         </ButtonRow>
       }
     >
-      <OpenTickets toolId={tool.id} isInForm />
+      <OpenTicketsSection toolId={tool.id} isInForm />
       <ConditionChoice value={condition} onChange={selectCondition} />
     </OverlaySheet>
   );

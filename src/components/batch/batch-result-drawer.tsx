@@ -1,5 +1,5 @@
 import { BatchPanel } from '@/components/batch/batch-panel';
-import { BatchResultRow, sortResults, summarizeResults } from '@/components/batch/batch-results';
+import { BatchResultRow, sortResults, summariseResults } from '@/components/batch/batch-results';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/hooks/use-announcement';
@@ -11,7 +11,7 @@ interface BatchResultDrawerProps {
 }
 
 export function BatchResultDrawer({ results, onDone }: BatchResultDrawerProps) {
-  const title = summarizeResults(results, 'checked out');
+  const title = summariseResults(results, 'checked out');
   useAnnouncement(title);
   return (
     <BatchPanel

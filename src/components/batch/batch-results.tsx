@@ -33,7 +33,7 @@ export function sortResults(results: readonly BatchResult[]): BatchResult[] {
 }
 
 /** "2 of 3 checked out". */
-export function summarizeResults(results: readonly BatchResult[], verb: BatchVerb): string {
+export function summariseResults(results: readonly BatchResult[], verb: BatchVerb): string {
   return `${results.filter(isResultAccepted).length} of ${results.length} ${verb}`;
 }
 

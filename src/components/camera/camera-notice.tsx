@@ -11,12 +11,12 @@ import { CONTENT_COLUMN, SIZE, SPACING, type Tone } from '@/constants/theme';
 import { useServices } from '@/context/services';
 import type { CameraProblem } from '@/hooks/use-camera';
 
-const PURPOSE = 'Pegboard needs the camera to scan labels and photograph tools.';
+const PERMISSION_RATIONALE = 'Pegboard needs the camera to scan labels and photograph tools.';
 
 const NOTICES: Record<CameraProblem, { title: string; message: string; tone: Tone }> = {
-  undetermined: { title: 'Turn on the camera', message: PURPOSE, tone: 'blue' },
-  denied: { title: 'Camera access is off', message: PURPOSE, tone: 'amber' },
-  blocked: { title: 'Camera access is off', message: PURPOSE, tone: 'amber' },
+  undetermined: { title: 'Turn on the camera', message: PERMISSION_RATIONALE, tone: 'blue' },
+  denied: { title: 'Camera access is off', message: PERMISSION_RATIONALE, tone: 'amber' },
+  blocked: { title: 'Camera access is off', message: PERMISSION_RATIONALE, tone: 'amber' },
   failed: {
     title: "The camera didn't start",
     message: 'Close any other app that is using it, then try again.',

@@ -4,7 +4,7 @@ import {
   BatchResultRow,
   isBatchAccepted,
   sortResults,
-  summarizeResults,
+  summariseResults,
 } from '@/components/batch/batch-results';
 import { goBack } from '@/components/nav/go-back';
 import { Header } from '@/components/nav/header';
@@ -16,7 +16,7 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 import type { BatchResult } from '@/hooks/use-batch-results';
 
 export function ReturnSummary({ results }: { results: readonly BatchResult[] }) {
-  const summary = summarizeResults(results, 'checked in');
+  const summary = summariseResults(results, 'checked in');
   useAnnouncement(summary);
   return (
     <Screen>

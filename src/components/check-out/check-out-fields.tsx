@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm, useWatch } from 'react-hook-form';
 
 import { NoteField } from '@/components/forms/note-field';
-import { OpenTickets } from '@/components/tickets/open-tickets';
+import { OpenTicketsSection } from '@/components/tickets/open-tickets-section';
 import { ConditionChoice } from '@/components/tools/condition-choice';
 import { checkOutSchema } from '@/lib/field-forms';
 
@@ -25,7 +25,7 @@ export function CheckOutFields({ toolId, form: { control, isNotWorking } }: Chec
   const { field, fieldState } = useController({ control, name: 'condition' });
   return (
     <>
-      <OpenTickets toolId={toolId} isInForm />
+      <OpenTicketsSection toolId={toolId} isInForm />
       <ConditionChoice
         value={field.value}
         onChange={field.onChange}

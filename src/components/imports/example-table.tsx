@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/text';
 import { RADIUS, SHADOW, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/use-theme';
 
-const ROWS = [
+const EXAMPLE_ROWS = [
   ['Name', 'Tag', 'Location'],
   ['Impact Drill', 'D-01', 'Van 2'],
   ['Step Ladder', 'L-06', 'Yard'],
@@ -24,7 +24,7 @@ export function ExampleTable() {
     >
       <PegboardBackground />
       <View style={styles.table}>
-        {ROWS.map((cells, rowIndex) => (
+        {EXAMPLE_ROWS.map((cells, rowIndex) => (
           <View
             key={cells[0]}
             style={[styles.row, rowIndex === 0 ? styles.header : styles.dataRow]}

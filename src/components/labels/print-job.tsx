@@ -1,4 +1,4 @@
-import { BatchResult } from '@/components/labels/batch-result';
+import { PrintResult } from '@/components/labels/print-result';
 import { SheetOptions } from '@/components/labels/sheet-options';
 import { type PrintJobState, usePrintJob } from '@/components/labels/use-print-job';
 import { Header } from '@/components/nav/header';
@@ -35,7 +35,7 @@ export function PrintJob({ source, onClose }: { source: LabelSource; onClose: ()
           subtitle={describeBatch(finishedBatch)}
           onBack={job.reopenBatch}
         />
-        <BatchResult
+        <PrintResult
           batch={finishedBatch}
           onRepeat={job.reopenBatch}
           onNextBatch={() => job.openNextBatch(finishedBatch)}

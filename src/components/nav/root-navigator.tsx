@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import { THEMES } from '@/constants/theme';
 import { useAuthState } from '@/hooks/use-auth';
 import { useReminderSync } from '@/hooks/use-reminders';
-import { useThemeName } from '@/hooks/use-theme';
+import { useColorMode } from '@/hooks/use-theme';
 
 const NAVIGATION_THEMES = {
   light: { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: THEMES.light.page } },
@@ -14,7 +14,7 @@ const NAVIGATION_THEMES = {
 
 /** Offers only the routes that fit the sign-in status, and holds the splash until it is known. */
 export function RootNavigator() {
-  const themeName = useThemeName();
+  const colorMode = useColorMode();
   const { status } = useAuthState();
   useReminderSync();
 
@@ -24,7 +24,7 @@ export function RootNavigator() {
 
   if (status === 'loading') return null;
   return (
-    <ThemeProvider value={NAVIGATION_THEMES[themeName]}>
+    <ThemeProvider value={NAVIGATION_THEMES[colorMode]}>
       <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
         <Stack.Protected guard={status === 'signed_in'}>
           <Stack.Screen name="(main)" />

@@ -8,7 +8,7 @@ import { Field } from '@/components/forms/field';
 import { FormTextField } from '@/components/forms/form-text-field';
 import { SegmentedControl } from '@/components/forms/segmented-control';
 import { SuggestionPills } from '@/components/forms/suggestion-pills';
-import { OpenTickets } from '@/components/tickets/open-tickets';
+import { OpenTicketsSection } from '@/components/tickets/open-tickets-section';
 import { Text } from '@/components/ui/text';
 import { SEVERITIES } from '@/constants/appearance';
 import { MAX_LENGTH } from '@/constants/limits';
@@ -56,7 +56,7 @@ export function ProblemFields({ toolId, control }: ProblemFieldsProps) {
   const { field: severity } = useController({ control, name: 'severity' });
   return (
     <>
-      <OpenTickets toolId={toolId} isInForm />
+      <OpenTicketsSection toolId={toolId} isInForm />
       <View style={styles.field}>
         <FormTextField
           control={control}

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import {
-  confirmDiscard,
+  confirmActionDiscard,
   confirmPhotoLimit,
   showStorageError,
 } from '@/components/queue/queue-prompts';
@@ -35,7 +35,7 @@ export function FailedActionButtons({ item }: { item: QueueItem }) {
   }
 
   async function requestDiscard() {
-    const isConfirmed = await confirmDiscard(describeDiscard(item));
+    const isConfirmed = await confirmActionDiscard(describeDiscard(item));
     if (isConfirmed) await discardAction(clientId).catch(showStorageError);
   }
 

@@ -3,7 +3,7 @@ import { showToast } from '@/components/ui/toast';
 import { MAX_PHOTO_COUNT } from '@/constants/limits';
 import { formatCount } from '@/lib/text';
 
-export function confirmDiscard(message: string): Promise<boolean> {
+export function confirmActionDiscard(message: string): Promise<boolean> {
   return showDialog({
     icon: 'trash',
     title: 'Discard this for good?',

@@ -13,7 +13,7 @@ export function formatAttempts({ attempts }: PendingAction): string | null {
   return attempts === 0 ? null : formatCount(attempts, 'attempt');
 }
 
-function listAttachments(action: PendingAction): string[] {
+function listAttachmentNouns(action: PendingAction): string[] {
   const nouns: string[] = [];
   if (action.photos.length > 0) nouns.push(action.photos.length === 1 ? 'photo' : 'photos');
   if (getTicketFields(action)) nouns.push('problem report');
@@ -22,7 +22,7 @@ function listAttachments(action: PendingAction): string[] {
 
 /** "Your photo and problem report are still on this phone.", or null if `action` has neither. */
 export function describeKeptAttachments(action: PendingAction): string | null {
-  const nouns = listAttachments(action);
+  const nouns = listAttachmentNouns(action);
   if (nouns.length === 0) return null;
   const isPlural = nouns.length > 1 || action.photos.length > 1;
   return `Your ${nouns.join(' and ')} ${isPlural ? 'are' : 'is'} still on this phone.`;
@@ -34,7 +34,7 @@ export function describeDiscard({ action, title, linkedActionCount }: QueueItem)
     const laterActions = formatCount(linkedActionCount, 'later action');
     return `The check-out of ${action.tool.name} and ${laterActions} on it won't be sent. Any photos and problem reports with them will be deleted.`;
   }
-  const nouns = listAttachments(action);
+  const nouns = listAttachmentNouns(action);
   if (nouns.length === 0) return `“${title}” won't be sent.`;
   return `“${title}” won't be sent, and your ${nouns.join(' and ')} will be deleted.`;
 }

@@ -1,4 +1,4 @@
-import { confirmDiscard, showStorageError } from '@/components/queue/queue-prompts';
+import { confirmActionDiscard, showStorageError } from '@/components/queue/queue-prompts';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { RowContent } from '@/components/ui/row';
@@ -13,7 +13,7 @@ export function UnreadableActionsCard({ actionCount }: { actionCount: number }) 
   const title = `${actionText} can't be read`;
 
   async function requestDiscard() {
-    const isConfirmed = await confirmDiscard(`${actionText} and any photos will be deleted.`);
+    const isConfirmed = await confirmActionDiscard(`${actionText} and any photos will be deleted.`);
     if (isConfirmed) await discardActions().catch(showStorageError);
   }
 

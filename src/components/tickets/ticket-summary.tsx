@@ -4,7 +4,7 @@ import { Card } from '@/components/ui/card';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { Divider } from '@/components/ui/divider';
 import { Section } from '@/components/ui/section';
-import { StepProgress } from '@/components/ui/step-progress';
+import { StepIndicator } from '@/components/ui/step-indicator';
 import { Text } from '@/components/ui/text';
 import { SEVERITIES, TICKET_STATUSES } from '@/constants/appearance';
 import { usePhotos } from '@/hooks/use-photos';
@@ -26,7 +26,7 @@ export function TicketSummary({ ticket }: { ticket: Ticket }) {
   const photos = usePhotos(ticket);
   return (
     <Card>
-      <StepProgress
+      <StepIndicator
         label="Status"
         steps={STATUS_LABELS}
         currentIndex={TICKET_STATUS_ORDER.indexOf(ticket.status)}

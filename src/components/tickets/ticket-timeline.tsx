@@ -80,7 +80,7 @@ function getCommentContent(comment: TicketComment): EntryContent {
   };
 }
 
-function TimelineEntry({ content, isLast }: { content: EntryContent; isLast: boolean }) {
+function TicketTimelineItem({ content, isLast }: { content: EntryContent; isLast: boolean }) {
   const now = useNow();
   const { icon, tone, userName, phrase, note, attachment, time } = content;
   return (
@@ -103,7 +103,7 @@ export function TicketTimeline({ ticket }: { ticket: TicketDetail }) {
     <Card>
       <View>
         {entries.map((entry, index) => (
-          <TimelineEntry
+          <TicketTimelineItem
             key={entry.id}
             content={isComment(entry) ? getCommentContent(entry) : getEventContent(entry, ticket)}
             isLast={index === entries.length - 1}

@@ -49,7 +49,7 @@ export function IdentityFields({ control, setFocus, isNew }: FieldGroupProps & {
   );
 }
 
-export function LendingFields({ control, setFocus }: FieldGroupProps) {
+export function LoanFields({ control, setFocus }: FieldGroupProps) {
   return (
     <Section title="Storage and loans">
       <View style={styles.fields}>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Tool } from '@/api/generated';
 import { goBack } from '@/components/nav/go-back';
-import { DetailFields, IdentityFields, LendingFields } from '@/components/tool-form/tool-fields';
+import { DetailFields, IdentityFields, LoanFields } from '@/components/tool-form/tool-fields';
 import { ToolPhotoField } from '@/components/tool-form/tool-photo-field';
 import { useToolForm } from '@/components/tool-form/use-tool-form';
 import { useRetireDialog } from '@/components/tools/use-retire-dialog';
@@ -38,7 +38,7 @@ export function ToolForm({ values, tool, onAddAnother }: ToolFormProps) {
       <ScreenBody>
         <IdentityFields control={control} setFocus={setFocus} isNew={!tool} />
         <ToolPhotoField control={control} />
-        <LendingFields control={control} setFocus={setFocus} />
+        <LoanFields control={control} setFocus={setFocus} />
         <DetailFields control={control} setFocus={setFocus} />
         {tool && tool.status !== 'retired' && <RetireButton tool={tool} />}
       </ScreenBody>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { Tool } from '@/api/generated';
-import { ToolStatus } from '@/components/tools/tool-status';
+import { ToolStatusChips } from '@/components/tools/tool-status-chips';
 import { ToolTile } from '@/components/tools/tool-tile';
 import { StatusRow } from '@/components/ui/status-row';
 import { useNow } from '@/hooks/use-now';
@@ -19,7 +19,7 @@ interface ToolStatusRowProps {
 export function ToolStatusRow({ tool, ...rowProps }: ToolStatusRowProps) {
   return (
     <StatusRow {...rowProps}>
-      <ToolStatus tool={tool} />
+      <ToolStatusChips tool={tool} />
     </StatusRow>
   );
 }

@@ -48,7 +48,7 @@ export function useCommandRunner(tool: Tool): CommandRunner {
     mark_found: () => router.navigate({ pathname: '/mark-found', params }),
     check_out: () => router.navigate({ pathname: '/check-out', params }),
     check_in: () => router.navigate({ pathname: '/check-in', params }),
-    offer_transfer: () => router.navigate({ pathname: '/hand-over', params }),
+    offer_transfer: () => router.navigate({ pathname: '/offer-transfer', params }),
     cancel_transfer: cancelOffer,
     force_check_in: () => router.navigate({ pathname: '/check-in', params }),
     change_due_time: () => router.navigate({ pathname: '/due-time', params }),

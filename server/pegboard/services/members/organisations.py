@@ -21,7 +21,7 @@ def require_creation_right(session: Session, settings: Settings, email: str) -> 
         raise InviteRequiredError
 
 
-def get_or_create_founder(
+def get_or_create_first_admin(
     session: Session, settings: Settings, email: str, request: CreateOrganisationRequest
 ) -> ActingUser:
     """Return the address's user, first creating it and its organisation if there is none.
@@ -43,7 +43,7 @@ def get_or_create_founder(
 
 
 def confirm_creation(write: WriteContext) -> Account:
-    """Return the founder's account, provided that this is the organisation's first write."""
+    """Return the creator's account, provided that this is the organisation's first write."""
     if write.revision > 1:
         raise ConflictError(ErrorCode.ALREADY_MEMBER, "You already belong to an organisation")
     return accounts.get_account(write)

@@ -2,9 +2,9 @@ import { NameSheet } from '@/components/settings/name-sheet';
 import { MAX_LENGTH } from '@/constants/limits';
 import { useUpdateProfile } from '@/hooks/use-auth';
 import { useSession } from '@/hooks/use-session';
-import { displayNameSchema } from '@/lib/form-fields';
+import { displayNameSchema } from '@/lib/account-fields';
 
-export default function EditNameSheet() {
+export default function EditNameRoute() {
   const { user } = useSession();
   const updateProfile = useUpdateProfile();
   return (

@@ -2,9 +2,9 @@ import { NameSheet } from '@/components/settings/name-sheet';
 import { MAX_LENGTH } from '@/constants/limits';
 import { useUpdateOrganisation } from '@/hooks/use-auth';
 import { useSession } from '@/hooks/use-session';
-import { organisationNameSchema } from '@/lib/form-fields';
+import { organisationNameSchema } from '@/lib/account-fields';
 
-export default function RenameOrganisationSheet() {
+export default function RenameOrganisationRoute() {
   const { organisation } = useSession();
   const updateOrganisation = useUpdateOrganisation();
   return (

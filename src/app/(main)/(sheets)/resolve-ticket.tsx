@@ -6,7 +6,7 @@ import { LoadFallback } from '@/components/status/load-fallback';
 import { ResolveTicketForm } from '@/components/tickets/resolve-ticket-form';
 import { useTicketDetail } from '@/hooks/use-tickets';
 
-export default function ResolveTicketSheet() {
+export default function ResolveTicketRoute() {
   const { ticketId } = useLocalSearchParams<{ ticketId: string }>();
   const { data: ticket, error, refetch } = useTicketDetail(ticketId);
   if (ticket) return <ResolveTicketForm ticket={ticket} />;

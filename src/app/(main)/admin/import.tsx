@@ -9,10 +9,10 @@ import { goBack } from '@/components/nav/go-back';
 import { Header } from '@/components/nav/header';
 import { OfflineNotice } from '@/components/status/offline-notice';
 import { Screen, ScreenToolbar } from '@/components/ui/screen';
-import { StepProgress } from '@/components/ui/step-progress';
+import { StepIndicator } from '@/components/ui/step-indicator';
 import { formatCount, joinDetails } from '@/lib/text';
 
-const STEP_LABELS = { file: 'File', columns: 'Columns', review: 'Review', result: 'Done' };
+const IMPORT_STEPS = { file: 'File', columns: 'Columns', review: 'Review', result: 'Done' };
 
 export default function ImportScreen() {
   const flow = useImportFlow();
@@ -35,10 +35,10 @@ export default function ImportScreen() {
       />
       <OfflineNotice />
       <ScreenToolbar>
-        <StepProgress
+        <StepIndicator
           label="Import"
-          steps={Object.values(STEP_LABELS)}
-          currentIndex={Object.keys(STEP_LABELS).indexOf(step)}
+          steps={Object.values(IMPORT_STEPS)}
+          currentIndex={Object.keys(IMPORT_STEPS).indexOf(step)}
         />
       </ScreenToolbar>
       {!draft && <FileStep flow={flow} />}

@@ -5,7 +5,7 @@ import { goBack } from '@/components/nav/go-back';
 import { Header } from '@/components/nav/header';
 import { LoadFallback } from '@/components/status/load-fallback';
 import { OfflineNotice } from '@/components/status/offline-notice';
-import { OpenTickets } from '@/components/tickets/open-tickets';
+import { OpenTicketsSection } from '@/components/tickets/open-tickets-section';
 import { ToolFooter, ToolMenu } from '@/components/tools/tool-actions';
 import { ToolBanner } from '@/components/tools/tool-banner';
 import { ToolSummary } from '@/components/tools/tool-summary';
@@ -50,7 +50,7 @@ export default function ToolDetailScreen() {
       <EventList query={history} layout="tool">
         <ToolBanner tool={tool} commands={commands.all} />
         <ToolSummary tool={tool} />
-        <OpenTickets toolId={tool.id} />
+        <OpenTicketsSection toolId={tool.id} />
       </EventList>
       <ToolFooter tool={tool} commands={commands.footer} />
     </Screen>

@@ -6,7 +6,7 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 import type { LabelBatch } from '@/lib/label-batch';
 import { formatCount } from '@/lib/text';
 
-interface BatchResultProps {
+interface PrintResultProps {
   batch: LabelBatch;
   /** The system does not report whether anything was printed, so a repeat is always offered. */
   onRepeat: () => void;
@@ -20,7 +20,7 @@ function describeNextStep({ tools, remainingCount }: LabelBatch): string {
   return 'Stick one on a tool, then scan it to bind the two.';
 }
 
-export function BatchResult({ batch, onRepeat, onNextBatch, onDone }: BatchResultProps) {
+export function PrintResult({ batch, onRepeat, onNextBatch, onDone }: PrintResultProps) {
   const title = `${formatCount(batch.labelCount, 'label')} ready`;
   useAnnouncement(title);
   return (

@@ -7,7 +7,7 @@ import { useIsToolPending } from '@/hooks/use-tools';
 import { formatOverdue, getToolAppearance } from '@/lib/tool-display';
 
 /** The status chip, with "overdue" and "Pending sync" where they apply. */
-export function ToolStatus({ tool }: { tool: Tool }) {
+export function ToolStatusChips({ tool }: { tool: Tool }) {
   const now = useNow();
   const isPending = useIsToolPending(tool.id);
   const { label, tone } = getToolAppearance(tool, now);

@@ -16,7 +16,7 @@ function describeRefusal(tool: Tool): string {
   return tool.status === 'needs_repair' ? 'This tool needs repair' : "You don't have this tool";
 }
 
-export function HandOverSheet({ tool: cachedTool }: { tool: Tool }) {
+export function OfferTransferSheet({ tool: cachedTool }: { tool: Tool }) {
   const [recipient, setRecipient] = useState<Colleague | null>(null);
   const { tool, isSubmitting, errorMessage, writeAndClose } = useWriteSheet(cachedTool, false);
   const { mutateAsync: offerTransfer } = useOfferTransfer(tool.id);

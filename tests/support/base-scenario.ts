@@ -1,7 +1,7 @@
 import { createTestApp } from './render-app';
 
 /** A test app whose server has an admin, an employee and an available Impact Drill. */
-export function createCrewScenario() {
+export function createBaseScenario() {
   const app = createTestApp();
   return {
     app,

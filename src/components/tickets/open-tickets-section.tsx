@@ -14,14 +14,14 @@ import { formatAge } from '@/lib/dates';
 import type { PendingFields } from '@/lib/pending-rows';
 import { joinDetails } from '@/lib/text';
 
-interface OpenTicketsProps {
+interface OpenTicketsSectionProps {
   toolId: string;
   /** In a form the rows are not links, since leaving would hide the draft. */
   isInForm?: boolean;
 }
 
 /** The tool's open tickets. Renders nothing if it has none. */
-export function OpenTickets({ toolId, isInForm = false }: OpenTicketsProps) {
+export function OpenTicketsSection({ toolId, isInForm = false }: OpenTicketsSectionProps) {
   const { openTickets } = useToolDetail(toolId);
   if (openTickets.length === 0) return null;
   const rows = (

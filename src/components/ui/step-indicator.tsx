@@ -5,7 +5,7 @@ import { RADIUS, SPACING } from '@/constants/theme';
 import { useCompactLayout } from '@/hooks/use-compact-layout';
 import { createThemedStyles } from '@/hooks/use-theme';
 
-interface StepProgressProps {
+interface StepIndicatorProps {
   /** Starts the accessible name. */
   label: string;
   steps: readonly string[];
@@ -13,7 +13,7 @@ interface StepProgressProps {
 }
 
 /** A bar for each step, filled up to the current one. */
-export function StepProgress({ label, steps, currentIndex }: StepProgressProps) {
+export function StepIndicator({ label, steps, currentIndex }: StepIndicatorProps) {
   const styles = useStyles();
   const isCompact = useCompactLayout();
   const currentStep = steps[currentIndex];
