@@ -35,6 +35,6 @@ module.exports = {
     createProject('android'),
     { displayName: 'release', roots: ['<rootDir>/tests/release'] },
   ],
-  // The first test of a file pays for transforming React Native when the cache is cold.
+  // The first test of a file includes transforming React Native when the cache is cold.
   testTimeout: 300_000,
 };

@@ -6,9 +6,9 @@ import type { FakeDatabase } from './database';
 export interface FakeSwitches {
   /** Every request fails as a network error. */
   isOffline: boolean;
-  /** Every reply takes longer than a sheet waits. */
+  /** Every reply is delayed beyond the submitter's reply timeout. */
   isSlow: boolean;
-  /** A colleague wins every check-out by a moment. */
+  /** Every check-out loses a race with a colleague's check-out. */
   hasConflict: boolean;
 }
 

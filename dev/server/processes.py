@@ -12,7 +12,7 @@ import psutil
 
 ResultT = TypeVar("ResultT")
 
-# Reached only by a failure, so it allows for a very busy machine.
+# Only a failing wait reaches this timeout, so it is long enough for a very busy machine.
 WAIT_TIMEOUT_SECONDS = 120
 _POLL_INTERVAL_SECONDS = 0.05
 

@@ -18,7 +18,7 @@ class SocketClient:
         self.connection = websocket.create_connection(
             f"ws://127.0.0.1:{port}/socket.io/?EIO=4&transport=websocket",
             WAIT_TIMEOUT_SECONDS,
-            # Android makes this offer too.
+            # Android requests this extension too.
             header=["Sec-WebSocket-Extensions: permessage-deflate"],
         )
         self.connection.recv()

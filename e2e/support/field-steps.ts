@@ -6,14 +6,14 @@ import type { Phone } from './phone';
 
 type ConditionLabel = 'Good' | 'Usable with issue' | 'Not working';
 
-/** On the Scan tab: holds up the label until a screen or sheet about `tool` opens. */
+/** On the Scan tab: shows the label until a screen or sheet about `tool` opens. */
 export async function scanTool(phone: Phone, tool: Tool): Promise<void> {
   await phone.showLabel(tool);
   await expect(phone.page.getByRole('heading', { name: tool.name })).toBeVisible();
   phone.hideLabel();
 }
 
-/** On the Scan tab in "Several" mode: holds up each label until its tool is in the drawer. */
+/** On the Scan tab in "Several" mode: shows each label until its tool is in the drawer. */
 export async function scanBatch(phone: Phone, tools: readonly Tool[]): Promise<void> {
   for (const [index, tool] of tools.entries()) {
     await phone.showLabel(tool);

@@ -54,7 +54,7 @@ export class Phone {
     await this.restartApp(options.path);
   }
 
-  /** Starts the app afresh at `path`. Only what it has stored survives. */
+  /** Restarts the app at `path`, keeping only its storage. */
   async restartApp(path = '/'): Promise<void> {
     await this.page.goto(`${PREVIEW_URL}${path}`);
     await this.page.locator('#root > *').first().waitFor({ state: 'attached' });
@@ -71,7 +71,7 @@ export class Phone {
     await this.page.getByRole('tab', { name: new RegExp(`^${name}`) }).click();
   }
 
-  /** Holds a QR code in front of the camera until `hideLabel` or the next label. */
+  /** Shows a QR code to the camera until `hideLabel` or the next label. */
   async showLabel(label: Tool | string): Promise<void> {
     const value = typeof label === 'string' ? label : label.qr_value;
     if (value === null) throw new Error('showLabel requires a tool that has a qr_value');

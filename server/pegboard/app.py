@@ -18,7 +18,7 @@ from pegboard.web.parsing import MAX_JSON_BYTES
 from pegboard.web.responses import init_responses
 from pegboard.web.socket_limits import limit_socket_input
 
-# Requests publish to Redis after their commit, so a hung Redis must not hold them up.
+# Requests publish to Redis after their commit, so a hung Redis must not block them.
 _REDIS_TIMEOUTS = {"socket_timeout": 0.5, "socket_connect_timeout": 0.5}
 
 

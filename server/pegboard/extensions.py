@@ -27,7 +27,7 @@ def is_read_request() -> bool:
 
 
 def get_engine() -> Engine:
-    """Give reads their own pool, so that a crowd of them cannot starve the writes.
+    """Give reads their own pool, so that concurrent reads cannot starve the writes.
 
     Its connections open no transactions, which saves two round trips a request.
     """

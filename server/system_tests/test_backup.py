@@ -77,7 +77,7 @@ def test_backup_taken_under_load_holds_every_earlier_write(deployment, admin, em
     assert earlier_ids <= {event["client_id"] for event in events}
 
 
-def test_queue_replayed_after_a_restore_doubles_no_write(deployment, admin, email, tmp_path):
+def test_queue_replayed_after_a_restore_duplicates_no_write(deployment, admin, email, tmp_path):
     client_id = create_id()
     tool = expect_success(check_out(admin, create_tool(admin), client_id=client_id))
     create_backup(deployment, tmp_path)

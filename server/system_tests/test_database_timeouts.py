@@ -6,7 +6,7 @@ from tests.support.api_client import get_error
 from tests.support.factories import create_tool
 
 
-def test_write_behind_a_stuck_lock_answers_503(deployment, admin):
+def test_write_that_times_out_on_the_lock_answers_503(deployment, admin):
     tool = create_tool(admin)
 
     with deployment.engine.connect() as connection:

@@ -32,14 +32,14 @@ def repeat_until_a_write_fails(load, inject_fault):
     wait_until(count_failures, "an interrupted write")
 
 
-def test_killed_worker_loses_and_doubles_no_write(deployment, admin):
+def test_killed_worker_loses_and_duplicates_no_write(deployment, admin):
     with run_write_load(admin) as load:
         repeat_until_a_write_fails(load, lambda: kill_oldest_worker(deployment))
 
     assert sorted(load.list_stored_ids()) == sorted(load.acknowledged_ids)
 
 
-def test_killed_server_loses_and_doubles_no_write(deployment, admin):
+def test_killed_server_loses_and_duplicates_no_write(deployment, admin):
     with run_write_load(admin) as load:
         deployment.gunicorn.kill()
         deployment.start_gunicorn()
@@ -48,7 +48,7 @@ def test_killed_server_loses_and_doubles_no_write(deployment, admin):
     assert sorted(load.list_stored_ids()) == sorted(load.acknowledged_ids)
 
 
-def test_dropped_database_connections_lose_and_double_no_write(deployment, admin):
+def test_dropped_database_connections_lose_and_duplicate_no_write(deployment, admin):
     with run_write_load(admin) as load:
         repeat_until_a_write_fails(load, lambda: terminate_database_connections(deployment))
 

@@ -40,7 +40,7 @@ const ERROR_TEXTS: Partial<Record<ApiError['code'], ErrorText>> = {
 
 const UNKNOWN_ERROR_TEXT = { cause: 'Something went wrong.', remedy: 'Try again.' };
 
-// These say nothing against the request itself.
+// A request that gets one of these statuses can succeed on a retry.
 const TRANSIENT_CLIENT_STATUSES = [408, 429];
 
 function isErrorResponse(body: unknown): body is ErrorResponse {

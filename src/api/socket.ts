@@ -3,7 +3,7 @@ import { io } from 'socket.io-client';
 import type { ChangeSubscriptionOptions } from '@/device/api-connection';
 import type { Unsubscribe } from '@/device/subscription';
 
-// Spreads out the reconnections of a whole crew after a server restart.
+// Spreads out the reconnections of all phones after a server restart.
 const MAX_RECONNECTION_DELAY_MS = 20_000;
 
 /** Calls `onChange` whenever the organisation's data may have changed. */

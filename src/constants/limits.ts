@@ -22,10 +22,10 @@ export const MAX_PHOTO_COUNT = 3;
 
 export const MAX_DUE_DAYS = 365;
 
-/** In one batch. */
+/** The limit for one batch of invites. */
 export const MAX_INVITE_COUNT = 200;
 
 export const IMPORT_LIMITS = { megabyteCount: 10, rowCount: 20_000 } as const;
 
-/** In one PDF. */
+/** The limit for one PDF. */
 export const MAX_LABEL_COUNT = 1000;

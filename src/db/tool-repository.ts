@@ -10,7 +10,7 @@ import { getCacheKey } from '@/db/storage-keys';
 export interface ToolSnapshot {
   /** In order of arrival. Tools are never deleted, so each keeps its index and its chunk. */
   tools: Tool[];
-  /** Yields the changes that `tools` may lack. */
+  /** The `GET /tools` cursor, which returns the changes that `tools` may lack. */
   cursor: string | null;
   /** When a pull last reached the final page, in epoch milliseconds. */
   syncedAt: number | null;

@@ -6,7 +6,7 @@ import { isAccepted, type SubmitOutcome } from '@/sync/submitter';
 
 import { useQueue } from '@/hooks/use-queue';
 
-/** What became of one tool in a batch check-out or return. */
+/** The outcome for one tool in a batch check-out or return. */
 export interface BatchResult {
   tool: Tool;
   status: 'synced' | 'pending' | 'failed' | 'skipped';

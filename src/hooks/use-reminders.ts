@@ -16,7 +16,7 @@ function listReminderTools({ status, session }: AuthState): Tool[] {
 }
 
 /**
- * Keeps the phone's reminders in step with the tools that the user holds. Call it once, above the
+ * Keeps the phone's reminders in sync with the tools that the user holds. Call it once, above the
  * signed-in routes: it must see a sign-out, and unmounting must cancel nothing.
  */
 export function useReminderSync(): void {

@@ -2,11 +2,11 @@ import type { Event, EventType, ListEventsData, Ticket } from '@/api/generated';
 
 import { getTicketFields, type PendingAction, type PendingPhoto } from '@/lib/pending-action';
 
-/** What a row from the queue has, and a row from the server lacks. */
+/** The fields that only a row derived from a queued action has. */
 export interface PendingFields {
   /** The server does not know this row's `id` yet. */
   is_pending?: true;
-  /** Stands in for `photo_keys`. */
+  /** Replaces `photo_keys` until the photos are uploaded. */
   local_photo_uris?: string[];
 }
 

@@ -27,7 +27,7 @@ export function isToolUnlabelled(tool: Tool): boolean {
   return tool.qr_value === null && tool.status !== 'retired';
 }
 
-/** False for a missing tool whose status is `available`, since nobody can go and take it. */
+/** False for a missing tool whose status is `available`, since nobody can collect it. */
 export function isCountedUnderStatus(tool: Tool): boolean {
   return tool.status !== 'available' || tool.missing_since === null;
 }

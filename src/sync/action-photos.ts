@@ -22,7 +22,7 @@ export class ActionPhotos {
     );
   }
 
-  /** Makes `photo` upload afresh: the server deletes uploads that stay unattached. */
+  /** Forces a new upload of `photo`: the server deletes uploads that stay unattached. */
   renewPhoto(photo: PendingPhoto): PendingPhoto {
     return { ...photo, client_id: this.services.createUuid(), key: null };
   }

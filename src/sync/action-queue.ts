@@ -11,7 +11,7 @@ type ActionProgress = Pick<
 
 export const NOT_ATTEMPTED = { is_failed: false, attempts: 0, reply_count: 0, last_error: null };
 
-/** The only writer of queued actions: it keeps storage, the store and the photo files in step. */
+/** The only writer of queued actions: it keeps storage, the store and photo files consistent. */
 export class ActionQueue {
   private lastSequence = 0;
 

@@ -32,7 +32,7 @@ export class OnlineWriter {
     private readonly createUuid: () => string,
   ) {}
 
-  /** Repeats the target's `client_id` until a write commits, so a lost reply doubles nothing. */
+  /** Repeats the target's `client_id` until a write commits, so that a retry is idempotent. */
   async sendWrite<Result>(
     targetId: string,
     sendRequest: (context: WriteContext) => Promise<Result>,

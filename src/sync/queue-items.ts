@@ -45,7 +45,7 @@ export function getReason(action: PendingAction, queue: readonly PendingAction[]
   return parent?.is_failed ? `Its check-out failed: ${parent.last_error}` : action.last_error;
 }
 
-/** A stalled action is still retried, but holds up the queue, so the user may discard it. */
+/** A stalled action is still retried, but blocks the queue, so the user may discard it. */
 export function isActionStalled(action: PendingAction): boolean {
   return !action.is_failed && action.reply_count >= STALLED_REPLY_COUNT;
 }

@@ -21,7 +21,7 @@ interface ReplayerOptions {
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
-/** Doubles with each attempt. The jitter keeps a crew's phones from retrying in step. */
+/** Doubles with each attempt. The jitter keeps phones from retrying simultaneously. */
 export function getRetryDelay(attempts: number): number {
   const maxDelay = Math.min(MAX_RETRY_DELAY_MS, MIN_RETRY_DELAY_MS * 2 ** attempts);
   return (maxDelay / 2) * (1 + Math.random());
@@ -57,7 +57,7 @@ export class Replayer {
     }
   }
 
-  /** Returns true if the action was acknowledged or failed, so that the next one may go. */
+  /** Returns true if the action was acknowledged or failed, so that the next one can be sent. */
   private async attemptAction(action: PendingAction): Promise<boolean> {
     const { api, queue, signal, onAcknowledged } = this.options;
     try {

@@ -67,7 +67,7 @@ async function postAction(api: Api, action: PendingAction): Promise<Tool> {
       return api.checkInTool(toolId, {
         ...base,
         ...fields,
-        // With no loan to name, an id that matches none keeps it from ending a later loan.
+        // Without a `checkout_id`, an id that matches no loan keeps it from ending a later one.
         checkout_id: checkout_id ?? action.client_id,
         photo_keys: getPhotoKeys(action, 'return'),
         ticket: ticket && { ...ticket, ...ticketPhotos },

@@ -55,7 +55,7 @@ interface Submission {
 
 const REPLY_TIMEOUT_MS = 1500;
 
-// Covers the taps that arrive while a sheet is closing.
+// Long enough to deduplicate the taps that arrive while a sheet is closing.
 const REPEAT_WINDOW_MS = 2000;
 
 const NOT_STORED_MESSAGE = "Couldn't save this on your phone. Free up some space and try again.";

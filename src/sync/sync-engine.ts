@@ -29,7 +29,7 @@ export interface SyncEngineOptions {
 // A burst of changes causes at most one pull per interval.
 const PULL_INTERVAL_MS = 1000;
 
-/** Wires up the queue and the tool cache of one signed-in user. See `docs/offline-sync.md`. */
+/** Connects the queue and the tool cache of one signed-in user. See `docs/offline-sync.md`. */
 export class SyncEngine {
   readonly store = createSyncStore();
   readonly notifier = new FailureNotifier();
@@ -101,7 +101,7 @@ export class SyncEngine {
     });
   }
 
-  /** Cancels every request and timer, for good. Resolves once nothing more will be cached. */
+  /** Permanently cancels every request and timer. Resolves once nothing more will be cached. */
   async stop(): Promise<void> {
     this.abortController.abort();
     this.unsubscribeFromTriggers?.();
@@ -122,12 +122,12 @@ export class SyncEngine {
     return isCurrent;
   }
 
-  /** Pulls in the background, soon. */
+  /** Pulls in the background, at most once per `PULL_INTERVAL_MS`. */
   requestPull(): void {
     if (!this.abortController.signal.aborted) this.pullThrottle.request();
   }
 
-  /** Caches the tools that a write returned, and catches up with whatever else it changed. */
+  /** Caches the tools that a write returned, and pulls its other changes. */
   async recordWrite(tools: readonly Tool[]): Promise<void> {
     this.cache.putTools(tools);
     this.options.onSynced(true);

@@ -13,7 +13,7 @@ interface TriggerHandlers {
 
 const POLL_INTERVAL_MS = 60_000;
 
-// Every phone is told of every change, so the load grows with the square of the crew's size.
+// Every phone receives every change, so the load grows with the square of the phone count.
 const MIN_CHANGE_INTERVAL_MS = 1000;
 const MAX_CHANGE_INTERVAL_MS = 10_000;
 

@@ -13,7 +13,7 @@ function selectToolIdsOnlyIn(
   return actions.filter((action) => !otherIds.has(action.client_id)).map(({ tool }) => tool.id);
 }
 
-/** What screens show: the server's tools with the waiting actions applied on top. */
+/** The state that screens render: the server's tools with the waiting actions applied. */
 export class ToolView {
   readonly index = new ToolIndex();
 

@@ -68,7 +68,7 @@ it('writes once when the same form is saved again after a lost reply', async () 
   expect(result.current.saws).toHaveLength(1);
 });
 
-it('says that the first save landed when a changed form follows a lost reply', async () => {
+it('says that the first save was committed when a changed form follows a lost reply', async () => {
   const { result, saveForm, saveFormAndLoseReply } = await renderToolForm();
   await saveFormAndLoseReply('S-01');
 

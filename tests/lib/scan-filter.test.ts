@@ -26,7 +26,7 @@ it('does not count the time while the camera is off or focusing as absence', () 
   expect(filter.classifyDetection('A', 'inside', 63_000)).toBe('repeat');
 });
 
-it('does not revive a code that left the view before the camera restarted', () => {
+it('does not extend the timeout of a code that left the view before the camera restarted', () => {
   filter.classifyDetection('A', 'inside', 0);
   filter.suspendTimeouts(10_000);
   filter.resumeTimeouts(20_000);
@@ -61,6 +61,6 @@ it.each([
   ['outside', { x: 60, y: 150, width: 50, height: 50 }],
   ['outside', { x: 150, y: 280, width: 50, height: 50 }],
   ['unknown', null],
-])('places a code by its centre: %s for %j', (expected, bounds) => {
+])('classifies the position of a code by its centre: %s for %j', (expected, bounds) => {
   expect(getCodePosition(bounds, { x: 100, y: 100, width: 200, height: 200 })).toBe(expected);
 });

@@ -96,7 +96,7 @@ describe('with a photo and Good', () => {
     expect(screen.getByText('Return photo · 1 of 3')).toBeOnTheScreen();
   });
 
-  it('does not take its own pending check-in for a refusal', async () => {
+  it('does not mistake its own pending check-in for a refusal', async () => {
     app.fakeApi.switches.isSlow = true;
 
     await pressButton('Save check-in');

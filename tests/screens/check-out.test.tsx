@@ -100,7 +100,7 @@ it('closes with "Pending sync" at once when offline', async () => {
   expect(await screen.findByText('Pending sync · saved on this phone')).toBeOnTheScreen();
 });
 
-it('does not take its own pending check-out for a refusal', async () => {
+it('does not mistake its own pending check-out for a refusal', async () => {
   await openSheet();
   app.fakeApi.switches.isSlow = true;
 

@@ -140,7 +140,7 @@ describe('an unknown label', () => {
     expect(screen.getByText(/may not have reached this phone/)).toBeOnTheScreen();
   });
 
-  it('does not hold up the next scan while its pull is slow', async () => {
+  it('does not block the next scan while its pull is slow', async () => {
     await app.renderApp(employee, '/scan');
     app.fakeApi.switches.isSlow = true;
     await scanLabel(app, 'blank');

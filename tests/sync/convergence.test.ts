@@ -46,7 +46,7 @@ const stepArbitrary = fc.record({
 
 type Step = typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
-/** Delays every request and reply, and loses each with `LOSS_PROBABILITY`. Returns the undo. */
+/** Delays every request and reply, and loses each with `LOSS_PROBABILITY`. Returns a cleanup. */
 function addPacketLoss(fakeApi: FakeApi, percentages: Iterator<number>) {
   const drawFraction = () => percentages.next().value / 100;
   async function transmitPacket() {

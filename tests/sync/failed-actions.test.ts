@@ -59,7 +59,7 @@ describe('a refused check-out', () => {
     expect(phone.getTool(drill.id)).toEqual(database.getTool(drill.id));
   });
 
-  it('lets other actions go on', async () => {
+  it('does not block other actions', async () => {
     const { phone, saw } = await loseConflict();
 
     const outcome = await phone.submitAction(buildCheckIn(saw));
@@ -130,7 +130,7 @@ describe('Try again', () => {
     expect(phone.notices).toHaveLength(2);
   });
 
-  it('uploads afresh a photo that the server has deleted', async () => {
+  it('re-uploads a photo that the server has deleted', async () => {
     const { phone, fakeApi, database, saw, listNewEvents } = await startScenario();
     const restoreRoute = fakeApi.overrideRoute(CHECK_IN_ROUTE, (_, runRoute) => {
       database.photoKeys.clear();

@@ -109,7 +109,7 @@ it('records the attempts and the reason', async () => {
   ]);
 });
 
-it('holds later actions back while the first one is being retried', async () => {
+it('blocks later actions while the first one is being retried', async () => {
   const { phone, fakeApi, drill, saw, listNewEvents } = await startScenario();
   fakeApi.overrideRoute(CHECK_OUT_ROUTE, UNAVAILABLE);
   await phone.submitAction(buildCheckOut(drill));

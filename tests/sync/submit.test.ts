@@ -225,7 +225,7 @@ describe('repeated taps', () => {
     expect(phone.getQueue()).toHaveLength(1);
   });
 
-  it('are told apart from a second loan of the same tool', async () => {
+  it('are distinguished from a second loan of the same tool', async () => {
     const { phone, drill, listNewEvents } = await startScenario();
 
     await phone.submitAction(buildCheckOut(drill));

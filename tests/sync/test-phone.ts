@@ -29,7 +29,7 @@ export class TestPhone {
   readonly onSynced = jest.fn();
   readonly onSessionEnd = jest.fn();
 
-  /** Asked after each request and each write to storage or a file; true ends the process there. */
+  /** Called after each request and each write to storage or a file; true ends the process there. */
   shouldCrash: (step: string) => boolean = () => false;
   process = { isAlive: false };
   engine: SyncEngine;

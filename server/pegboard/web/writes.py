@@ -1,4 +1,4 @@
-"""The bridge from an HTTP request to `execute_idempotent_write`."""
+"""Passes an HTTP request to `execute_idempotent_write`."""
 
 import hashlib
 from datetime import UTC, datetime, timedelta

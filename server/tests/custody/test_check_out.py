@@ -56,7 +56,7 @@ def test_second_check_out_names_the_holder(colleague, held_tool):
     assert error["holder_name"] == "Luis Ortega"
 
 
-def test_check_out_to_another_user_records_both_people(admin, employee, tool):
+def test_check_out_to_another_user_records_both_users(admin, employee, tool):
     check_out(admin, tool, holder_id=employee.id)
 
     (event,) = employee.list_all("/events")

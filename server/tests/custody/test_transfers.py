@@ -61,7 +61,7 @@ def test_cancellation_ends_the_offer(employee, offered_tool):
     assert get_latest_event(employee, tool)["type"] == "transfer_cancelled"
 
 
-def test_refusal_ends_the_offer(employee, colleague, offered_tool):
+def test_declining_ends_the_offer(employee, colleague, offered_tool):
     tool = end_offer(colleague, offered_tool, "decline").json
 
     assert (tool["holder_id"], tool["offer_id"]) == (employee.id, None)

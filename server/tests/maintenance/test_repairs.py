@@ -30,11 +30,11 @@ def test_repaired_tool_that_is_still_held_is_checked_out(admin, held_tool):
     assert resolve_ticket(admin, ticket, confirm_good=True).json["tool"]["status"] == "checked_out"
 
 
-def test_resolving_without_confirmation_keeps_the_tool_in_repair(admin, high_ticket):
+def test_resolving_without_confirmation_keeps_needs_repair(admin, high_ticket):
     assert resolve_ticket(admin, high_ticket).json["tool"]["status"] == "needs_repair"
 
 
-def test_ticket_in_progress_keeps_the_tool_in_repair(admin, tool, high_ticket):
+def test_ticket_in_progress_keeps_needs_repair(admin, tool, high_ticket):
     update_ticket(admin, create_ticket(admin, tool, severity="low"), status="in_progress")
 
     response = resolve_ticket(admin, high_ticket, confirm_good=True)
@@ -42,7 +42,7 @@ def test_ticket_in_progress_keeps_the_tool_in_repair(admin, tool, high_ticket):
     assert response.json["tool"]["status"] == "needs_repair"
 
 
-def test_resolving_as_good_does_not_revive_a_retired_tool(admin, tool, high_ticket):
+def test_resolving_as_good_leaves_a_retired_tool_retired(admin, tool, high_ticket):
     post_tool_action(admin, tool, "retire")
 
     assert resolve_ticket(admin, high_ticket, confirm_good=True).json["tool"]["status"] == "retired"

@@ -61,7 +61,7 @@ def test_reopening_clears_the_resolution(admin, ticket):
     assert update_ticket(admin, ticket, status="open").json["resolution"] is None
 
 
-def test_list_carries_the_tool_and_people(admin, employee):
+def test_list_includes_the_tool_and_users(admin, employee):
     tool = create_tool(admin, name="Grinder", asset_tag="G-04", category="Grinders")
     update_ticket(admin, create_ticket(employee, tool), assignee_id=admin.id)
 

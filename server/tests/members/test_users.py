@@ -67,7 +67,7 @@ def test_held_tool_that_needs_repair_blocks_deactivation(admin, employee, held_t
     assert update_user(admin, employee, active=False).json["message"] == "User holds 2 tools"
 
 
-def test_reactivation_does_not_revive_old_tokens(admin, employee):
+def test_reactivation_does_not_restore_old_tokens(admin, employee):
     update_user(admin, employee, active=False)
 
     update_user(admin, employee, active=True)

@@ -2,7 +2,7 @@ import dev.server.mailbox
 
 
 class Mailbox(dev.server.mailbox.Mailbox):
-    """Accepts a message only after using up the SMTP replies in `refusals`."""
+    """Accepts a message only after sending all the SMTP replies in `refusals`."""
 
     def __init__(self, port=None):
         super().__init__(port)

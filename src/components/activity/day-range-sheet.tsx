@@ -26,7 +26,7 @@ interface DayRangeSheetProps {
   onClose: () => void;
 }
 
-/** Moving one end of the range past the other takes that one along, so no range is invalid. */
+/** Moving one end of the range past the other moves both ends, so no range is invalid. */
 export function DayRangeSheet({ range, onSelect, onClose }: DayRangeSheetProps) {
   const now = useNow();
   const [draft, setDraft] = useState(range ?? { firstDay: now, lastDay: now });

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { Button } from '@/components/ui/button';
 
-/** A new code replaces the old one, so resending too early would void a mail that is on its way. */
+/** A new code replaces the old one, so an early resend would invalidate a code still in transit. */
 const RESEND_DELAY_SECONDS = 30;
 
 interface ResendCodeButtonProps {

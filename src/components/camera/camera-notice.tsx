@@ -29,7 +29,7 @@ interface CameraNoticeProps {
   onStart: () => void;
 }
 
-/** Says why there is no preview and offers the remedy. `children` offer a way on without it. */
+/** Says why there is no preview and offers the remedy. `children` are the fallback controls. */
 export function CameraNotice({ problem, onStart, children }: PropsWithChildren<CameraNoticeProps>) {
   const { openSettings } = useServices();
   const { title, message, tone } = NOTICES[problem];

@@ -12,7 +12,7 @@ export interface HolderProps {
   onHolderChange: (holder: Colleague | undefined) => void;
 }
 
-/** Lets an admin choose who a check-out is for. The caller supplies its look. */
+/** Lets an admin choose who a check-out is for. The caller styles it. */
 export function HolderButton({
   holder,
   onHolderChange,

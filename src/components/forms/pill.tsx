@@ -14,7 +14,7 @@ interface PillProps {
   isSelected?: boolean;
 }
 
-/** The look of a filter or suggestion. Its margin extends the wrapping control to a touch target. */
+/** Draws a filter or suggestion. Its margin extends the wrapping control to a touch target. */
 export function Pill({ label, icon, isSelected = false }: PillProps) {
   const styles = useStyles();
   const color = isSelected ? 'white' : 'secondary';

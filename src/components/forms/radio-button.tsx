@@ -13,7 +13,7 @@ interface RadioButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The behaviour of one option in a single choice. The caller supplies its look. */
+/** The behaviour of one option in a single choice. The caller styles it. */
 export function RadioButton({
   label,
   hint,

@@ -5,7 +5,7 @@ export interface FieldDescription {
   field: ImportField;
   label: string;
   icon: IconName;
-  /** What the field's column should hold, where the label does not say it all. */
+  /** What the field's column should hold, if `label` alone is ambiguous. */
   hint?: string;
 }
 

@@ -10,7 +10,7 @@ interface LoadFallbackProps {
   skeletonRowCount?: number;
 }
 
-/** Stands in for data that the phone does not have: loading, offline, not found or failed. */
+/** The placeholder for data that is not available: loading, offline, not found or failed. */
 export function LoadFallback({ subject, error, onRetry, skeletonRowCount }: LoadFallbackProps) {
   if (!error) return <SkeletonRows rowCount={skeletonRowCount} />;
 

@@ -21,7 +21,7 @@ export const COMMAND_APPEARANCES: Record<ToolCommand, Pick<MenuItem, 'label' | '
   write_off: { label: 'Write off', icon: 'archive', tone: 'red' },
 };
 
-/** A menu row's second line, for the commands whose label leaves a question open. */
+/** A menu row's second line, for the commands whose label alone is ambiguous. */
 export function describeCommand(command: ToolCommand, tool: Tool): string | undefined {
   if (command === 'force_check_in') return `For ${tool.holder_name}`;
   if (command === 'write_off') return 'Give up looking and retire it';

@@ -45,7 +45,7 @@ def issue_code(
 
 
 def consume_code(session: Session, settings: Settings, email: str, code: str) -> None:
-    """Use up the address's code, or commit a failure and raise."""
+    """Consume the address's code, or commit a failure and raise."""
     now = datetime.now(UTC)
     state = _lock_state(session, email, now)
     is_valid = (
@@ -65,7 +65,7 @@ def consume_code(session: Session, settings: Settings, email: str, code: str) ->
 
 
 def unlock_email(session: Session, email: str) -> None:
-    """Reset every limit of the address, and void its code."""
+    """Reset every limit of the address, and invalidate its code."""
     session.execute(delete(SignInState).filter_by(email=email))
     session.commit()
 

@@ -35,7 +35,7 @@ def read_xlsx_sheets(content: bytes) -> list[Sheet]:
 
 @contextmanager
 def _refuse_unreadable_file() -> Iterator[None]:
-    # On a damaged file, openpyxl lets through whatever its ZIP, XML and number parsers raise.
+    # On a damaged file, openpyxl propagates whatever its ZIP, XML and number parsers raise.
     try:
         yield
     except Exception as error:

@@ -121,7 +121,7 @@ def _write_atomically(contents: dict[Path, bytes]) -> None:
 
 
 def _flush_to_disk(path: Path) -> None:
-    """Make a file or directory survive a power cut, since the phone then deletes its copy."""
+    """Make a file or directory survive a power loss, since the phone then deletes its copy."""
     descriptor = os.open(path, os.O_RDONLY)
     try:
         os.fsync(descriptor)

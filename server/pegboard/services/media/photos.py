@@ -14,7 +14,7 @@ from pegboard.services.context import ActingUser, WriteContext
 from pegboard.services.media import photo_files
 
 _UNATTACHED_LIFETIME = timedelta(days=30)
-# Outlasts a write that attaches a photo just before it expires.
+# Longer than a write that attaches a photo just before it expires.
 _DELETION_DELAY = timedelta(hours=1)
 
 

@@ -44,7 +44,7 @@ export default function ActivityScreen() {
       <ScreenToolbar>
         <ActivityFilters selection={selection} onChange={setSelection} />
       </ScreenToolbar>
-      {/* The key starts the list of each filter at its top. */}
+      {/* The `key` resets the scroll position when the filter changes. */}
       <EventList
         key={JSON.stringify(filter)}
         query={query}

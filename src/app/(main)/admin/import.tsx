@@ -18,7 +18,7 @@ export default function ImportScreen() {
   const flow = useImportFlow();
   const { draft } = flow;
   const step = draft?.step ?? 'file';
-  // A save cannot be taken back, so leaving during one closes the screen.
+  // A save cannot be cancelled, so leaving during one closes the screen.
   const hasPreviousStep = (step === 'columns' || step === 'review') && !flow.isSaving;
   usePreventRemove(hasPreviousStep, flow.openPreviousStep);
 
