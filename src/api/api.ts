@@ -1,5 +1,3 @@
-import type { Services } from '@/device/services';
-
 import { createAccountApi } from '@/api/accounts';
 import { type ClientOptions, createHttpClient } from '@/api/client';
 import { createCustodyApi } from '@/api/custody';
@@ -13,6 +11,7 @@ import { createTicketApi } from '@/api/tickets';
 import { createToolApi } from '@/api/tools';
 import { createTransferApi } from '@/api/transfers';
 import { createUserApi } from '@/api/users';
+import type { Services } from '@/device/services';
 
 export type Api = ReturnType<typeof createApi>;
 

@@ -5,9 +5,8 @@ import axios, {
   type AxiosResponse,
 } from 'axios';
 
-import type { ApiConnection } from '@/device/api-connection';
-
 import { ApiError, createReplyError, isConnectionError, isSessionEnd } from '@/api/errors';
+import type { ApiConnection } from '@/device/api-connection';
 
 export interface ClientOptions {
   /** Fixed for the client's life, so one user's request can never carry the next user's token. */

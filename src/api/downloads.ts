@@ -1,13 +1,12 @@
 import axios from 'axios';
 import { z } from 'zod';
 
+import { createAuthHeaders } from '@/api/client';
+import { ApiError, createReplyError } from '@/api/errors';
 import { DownloadError } from '@/device/download';
 import type { LocalFile } from '@/device/local-file';
 import type { Services } from '@/device/services';
 import { parseJson } from '@/lib/json';
-
-import { createAuthHeaders } from '@/api/client';
-import { ApiError, createReplyError } from '@/api/errors';
 
 export interface FileRequest {
   path: string;

@@ -1,10 +1,9 @@
 import type { AxiosInstance } from 'axios';
 
-import type { EventFilter } from '@/lib/pending-rows';
-
 import { getResponseData } from '@/api/client';
 import type { FileRequest } from '@/api/downloads';
 import type { ExportFormat, ExportRowCounts } from '@/api/generated';
+import type { EventFilter } from '@/lib/pending-rows';
 
 export type ExportResource = 'tools' | 'events' | 'tickets';
 

@@ -1,11 +1,10 @@
 import type { AxiosInstance } from 'axios';
 
+import { getResponseData } from '@/api/client';
+import type { ImportReport, ImportToolsRequest } from '@/api/generated';
 import type { LocalFile } from '@/device/local-file';
 import type { Services } from '@/device/services';
 import type { ColumnMapping } from '@/lib/import-report';
-
-import { getResponseData } from '@/api/client';
-import type { ImportReport, ImportToolsRequest } from '@/api/generated';
 
 export interface ImportRequest extends Omit<ImportToolsRequest, 'file' | 'column_mapping'> {
   file: LocalFile;

@@ -1,10 +1,9 @@
 import type { AxiosInstance } from 'axios';
 import { z } from 'zod';
 
-import type { Services } from '@/device/services';
-
 import { createAuthHeaders } from '@/api/client';
 import type { UploadPhotoResponse } from '@/api/generated';
+import type { Services } from '@/device/services';
 
 export type MediaSize = 'full' | 'thumbnail';
 

@@ -1,6 +1,5 @@
-import type { EventFilter } from '@/lib/pending-rows';
-
 import type { TicketStatus } from '@/api/generated';
+import type { EventFilter } from '@/lib/pending-rows';
 
 /** Each session has a query cache of its own, so no key names the user. */
 export const queryKeys = {

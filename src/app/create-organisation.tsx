@@ -10,8 +10,8 @@ import { ErrorBanner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { MAX_LENGTH } from '@/constants/limits';
 import { useAuthState, useCreateOrganisation, useSignOut } from '@/hooks/use-auth';
-import { getDeviceTimeZone } from '@/lib/dates';
 import { displayNameSchema, organisationNameSchema } from '@/lib/account-fields';
+import { getDeviceTimeZone } from '@/lib/dates';
 import { suggestDisplayName } from '@/lib/text';
 import { findTimeZone } from '@/lib/time-zones';
 

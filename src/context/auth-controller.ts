@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { createApi } from '@/api/api';
 import { getErrorMessage } from '@/api/errors';
 import type { Account, CreateOrganisationRequest, VerifyCodeRequest } from '@/api/generated';
+import { SessionQueries } from '@/context/session-queries';
 import { createQueryPersister } from '@/db/query-persister';
 import {
   clearSession,
@@ -14,8 +15,6 @@ import {
 import type { ForegroundMonitor } from '@/device/foreground-monitor';
 import type { Services } from '@/device/services';
 import { SyncEngine } from '@/sync/sync-engine';
-
-import { SessionQueries } from '@/context/session-queries';
 
 export type AuthStatus =
   'loading' | 'signed_out' | 'needs_organisation' | 'needs_name' | 'signed_in';

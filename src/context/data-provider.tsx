@@ -3,7 +3,6 @@ import { createContext, type ReactNode, use, useEffect, useRef, useState } from 
 import { useStore } from 'zustand';
 
 import { queryKeys } from '@/api/query-keys';
-
 import { AuthController, hasOpenSession, type Session } from '@/context/auth-controller';
 import { useServices } from '@/context/services';
 import { createQueryClient } from '@/context/session-queries';

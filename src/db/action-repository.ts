@@ -1,8 +1,7 @@
+import { getQueuePrefix } from '@/db/storage-keys';
 import type { KeyValueStorage } from '@/device/key-value-storage';
 import { parseJson } from '@/lib/json';
 import { type PendingAction, pendingActionSchema } from '@/lib/pending-action';
-
-import { getQueuePrefix } from '@/db/storage-keys';
 
 /** Stores each action under a key of its own, so that no write can damage another action. */
 export class ActionRepository {

@@ -2,9 +2,8 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import type { InfiniteData } from '@tanstack/react-query';
 import type { PersistedClient, Persister } from '@tanstack/react-query-persist-client';
 
-import type { KeyValueStorage } from '@/device/key-value-storage';
-
 import { getCacheKey } from '@/db/storage-keys';
+import type { KeyValueStorage } from '@/device/key-value-storage';
 
 type PersistedQuery = PersistedClient['clientState']['queries'][number];
 

@@ -1,10 +1,9 @@
 import { z } from 'zod';
 
 import type { Account } from '@/api/generated';
+import { ACCOUNT_KEY, CACHE_PREFIX } from '@/db/storage-keys';
 import type { Services } from '@/device/services';
 import { parseJson } from '@/lib/json';
-
-import { ACCOUNT_KEY, CACHE_PREFIX } from '@/db/storage-keys';
 
 export type StoredSession = Account & { token: string };
 

@@ -2,10 +2,9 @@ import { z } from 'zod';
 
 import type { Tool } from '@/api/generated';
 import { toolSchema } from '@/api/tool-schema';
+import { getCacheKey } from '@/db/storage-keys';
 import type { KeyValueStorage } from '@/device/key-value-storage';
 import { parseJson } from '@/lib/json';
-
-import { getCacheKey } from '@/db/storage-keys';
 
 export interface ToolSnapshot {
   /** In order of arrival. Tools are never deleted, so each keeps its index and its chunk. */

@@ -3,7 +3,6 @@ import { downloadApiFile, type FileRequest } from '@/api/downloads';
 import { useSessionSelector } from '@/context/data-provider';
 import { useServices } from '@/context/services';
 import type { LocalFile } from '@/device/local-file';
-
 import { useSyncEngine } from '@/hooks/use-sync-engine';
 
 /** The API, authenticated as the signed-in user. */

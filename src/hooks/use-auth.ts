@@ -15,7 +15,6 @@ import { queryKeys } from '@/api/query-keys';
 import type { AuthState } from '@/context/auth-controller';
 import { useAuthController } from '@/context/data-provider';
 import { useServices } from '@/context/services';
-
 import { useOnlineWrite, type WriteFields } from '@/hooks/use-online-write';
 
 export function useAuthState(): Omit<AuthState, 'session'> {

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 
 import type { Tool } from '@/api/generated';
+import { useQueue } from '@/hooks/use-queue';
 import type { QueueItem } from '@/sync/queue-items';
 import { isAccepted, type SubmitOutcome } from '@/sync/submitter';
-
-import { useQueue } from '@/hooks/use-queue';
 
 /** The outcome for one tool in a batch check-out or return. */
 export interface BatchResult {

@@ -3,7 +3,6 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 import type { Api } from '@/api/api';
 import { fetchAllPages } from '@/api/pages';
 import { queryKeys } from '@/api/query-keys';
-
 import { useApi } from '@/hooks/use-api';
 import { useSession } from '@/hooks/use-session';
 

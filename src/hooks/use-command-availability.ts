@@ -1,7 +1,6 @@
 import type { Tool } from '@/api/generated';
-import { getToolCommands, type ToolCommand } from '@/lib/tool-commands';
-
 import { useSession } from '@/hooks/use-session';
+import { getToolCommands, type ToolCommand } from '@/lib/tool-commands';
 
 export function useIsCommandAvailable(tool: Tool, command: ToolCommand): boolean {
   const { user } = useSession();

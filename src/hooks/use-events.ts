@@ -1,10 +1,9 @@
 import type { EventPage } from '@/api/generated';
 import { queryKeys } from '@/api/query-keys';
-import { type EventFilter, matchesEventFilter, prependPendingRows } from '@/lib/pending-rows';
-
 import { useApi } from '@/hooks/use-api';
 import { usePagedQuery } from '@/hooks/use-paged-query';
 import { usePendingEvents } from '@/hooks/use-pending-rows';
+import { type EventFilter, matchesEventFilter, prependPendingRows } from '@/lib/pending-rows';
 
 function useEventPages(
   queryKey: unknown[],

@@ -2,9 +2,8 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { buildExportFileRequest, type ExportRequest } from '@/api/exports';
 import { queryKeys } from '@/api/query-keys';
-import type { EventFilter } from '@/lib/pending-rows';
-
 import { useApi, useDownloadFile } from '@/hooks/use-api';
+import type { EventFilter } from '@/lib/pending-rows';
 
 export function useExportRowCounts(filter: EventFilter) {
   const api = useApi();

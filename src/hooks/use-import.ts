@@ -7,7 +7,6 @@ import { IMPORT_LIMITS } from '@/constants/limits';
 import { useServices } from '@/context/services';
 import type { Documents } from '@/device/documents';
 import type { LocalFile } from '@/device/local-file';
-
 import { useApi } from '@/hooks/use-api';
 import { useOnlineWrite, type WriteFields } from '@/hooks/use-online-write';
 

@@ -3,7 +3,6 @@ import { useQuery } from '@tanstack/react-query';
 import type { CreateInviteRequest, InviteBatchRequest } from '@/api/generated';
 import { fetchAllPages } from '@/api/pages';
 import { queryKeys } from '@/api/query-keys';
-
 import { useApi } from '@/hooks/use-api';
 import { useOnlineWrite, type WriteFields } from '@/hooks/use-online-write';
 

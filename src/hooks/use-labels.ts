@@ -2,10 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 
 import { buildLabelFileRequest } from '@/api/labels';
 import { useServices } from '@/context/services';
-import { buildPdfRequest, type LabelBatch } from '@/lib/label-batch';
-
 import { useDownloadFile } from '@/hooks/use-api';
 import { useOnlineWrite } from '@/hooks/use-online-write';
+import { buildPdfRequest, type LabelBatch } from '@/lib/label-batch';
 
 export type LabelDestination = 'printer' | 'share_sheet';
 

@@ -2,9 +2,8 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useServices } from '@/context/services';
-import { OnlineWriter, type WriteContext } from '@/sync/online-writer';
-
 import { useSyncEngine } from '@/hooks/use-sync-engine';
+import { OnlineWriter, type WriteContext } from '@/sync/online-writer';
 
 export type WriteFields<Request> = Omit<Request, 'client_id'>;
 

@@ -1,11 +1,10 @@
+import { useSyncEngine, useSyncState } from '@/hooks/use-sync-engine';
 import {
   createPendingEvents,
   createPendingTickets,
   type EventRow,
   type TicketRow,
 } from '@/lib/pending-rows';
-
-import { useSyncEngine, useSyncState } from '@/hooks/use-sync-engine';
 
 /** The events that the waiting actions will append, newest first. */
 export function usePendingEvents(): EventRow[] {

@@ -2,7 +2,6 @@ import { useEffect, useState } from 'react';
 
 import { useServices } from '@/context/services';
 import { getPreferenceKey } from '@/db/storage-keys';
-
 import { useSession } from '@/hooks/use-session';
 
 type PreferenceName = 'first-steps' | 'label-sheet' | 'scan-mode';

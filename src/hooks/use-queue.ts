@@ -2,13 +2,12 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
+import { useSyncEngine, useSyncState } from '@/hooks/use-sync-engine';
 import type { PendingAction } from '@/lib/pending-action';
 import type { ActionQueue } from '@/sync/action-queue';
 import { convertToProblemReport, discardAction, retryAction } from '@/sync/failed-actions';
 import { createQueueItem, needsAttention, type QueueItem } from '@/sync/queue-items';
 import type { SyncState } from '@/sync/sync-store';
-
-import { useSyncEngine, useSyncState } from '@/hooks/use-sync-engine';
 
 export interface QueueCounts {
   /** Every action on the phone, for the sign-out warning. */

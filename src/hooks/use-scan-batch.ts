@@ -1,12 +1,11 @@
 import { useState } from 'react';
 
 import type { Colleague, Tool } from '@/api/generated';
-import { listBatchItems, type BatchEntry, type BatchItem } from '@/lib/scan-batch';
-
 import { createBatchResult, type BatchResult } from '@/hooks/use-batch-results';
 import { useSession } from '@/hooks/use-session';
 import { useSubmitAction } from '@/hooks/use-submit-action';
 import { useToolsById } from '@/hooks/use-tools';
+import { listBatchItems, type BatchEntry, type BatchItem } from '@/lib/scan-batch';
 
 export type ScanBatch = ReturnType<typeof useScanBatch>;
 

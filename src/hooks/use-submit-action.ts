@@ -1,9 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 
-import type { ActionInput, SubmitOutcome } from '@/sync/submitter';
-
 import { useSession } from '@/hooks/use-session';
 import { useSyncEngine } from '@/hooks/use-sync-engine';
+import type { ActionInput, SubmitOutcome } from '@/sync/submitter';
 
 /** Submits field work from one form, online or not. `submitAction` never rejects. */
 export function useSubmitAction() {

@@ -1,9 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useShallow } from 'zustand/react/shallow';
 
-import type { SyncState } from '@/sync/sync-store';
-
 import { useSyncEngine, useSyncState } from '@/hooks/use-sync-engine';
+import type { SyncState } from '@/sync/sync-store';
 
 export interface SyncStatus {
   /** Whether the server answered the latest request. */

@@ -14,13 +14,12 @@ import type {
   UpdateTicketRequest,
 } from '@/api/generated';
 import { queryKeys } from '@/api/query-keys';
-import { prependPendingRows } from '@/lib/pending-rows';
-import { appendComment } from '@/lib/ticket-state';
-
 import { useApi } from '@/hooks/use-api';
 import { useOnlineWrite, type WriteFields } from '@/hooks/use-online-write';
 import { usePagedQuery } from '@/hooks/use-paged-query';
 import { usePendingTickets } from '@/hooks/use-pending-rows';
+import { prependPendingRows } from '@/lib/pending-rows';
+import { appendComment } from '@/lib/ticket-state';
 
 export type TicketChanges = WriteFields<UpdateTicketRequest>;
 

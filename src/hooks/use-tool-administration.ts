@@ -1,5 +1,4 @@
 import type { ChangeDueTimeRequest, Tool } from '@/api/generated';
-
 import { useOnlineWrite, type WriteFields } from '@/hooks/use-online-write';
 
 export function useChangeDueTime(toolId: string) {

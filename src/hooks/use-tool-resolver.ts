@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import { useNavigation } from 'expo-router';
 
 import type { Tool } from '@/api/generated';
-
 import { useSyncStatus } from '@/hooks/use-sync-status';
 import { useToolLookup } from '@/hooks/use-tools';
 

@@ -1,8 +1,7 @@
 import { getErrorBody } from '@/api/errors';
 import type { CreateToolRequest, ErrorResponse, Tool, UpdateToolRequest } from '@/api/generated';
-import type { WriteContext } from '@/sync/online-writer';
-
 import { useOnlineWrite, type WriteFields } from '@/hooks/use-online-write';
+import type { WriteContext } from '@/sync/online-writer';
 
 /** Receives the `qr_value_in_use` refusal, and resolves to true to take the label from its tool. */
 type ConfirmLabelMove = (refusal: ErrorResponse) => Promise<boolean>;

@@ -3,14 +3,13 @@ import { useShallow } from 'zustand/react/shallow';
 
 import type { Tool } from '@/api/generated';
 import { queryKeys } from '@/api/query-keys';
-import { prependPendingRows } from '@/lib/pending-rows';
-import { searchTools, type ToolFilter } from '@/lib/tool-search';
-import { countTools, type ToolCounts } from '@/lib/tool-state';
-
 import { useApi } from '@/hooks/use-api';
 import { useNow } from '@/hooks/use-now';
 import { usePendingTickets } from '@/hooks/use-pending-rows';
 import { useSyncEngine, useSyncState } from '@/hooks/use-sync-engine';
+import { prependPendingRows } from '@/lib/pending-rows';
+import { searchTools, type ToolFilter } from '@/lib/tool-search';
+import { countTools, type ToolCounts } from '@/lib/tool-state';
 
 /** The cached tools that match `filter`, sorted by name, with pending actions applied. */
 export function useTools(filter?: ToolFilter): Tool[] {

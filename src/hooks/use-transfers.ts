@@ -1,5 +1,4 @@
 import type { AcceptTransferRequest } from '@/api/generated';
-
 import { useOnlineWrite, type WriteFields } from '@/hooks/use-online-write';
 
 interface EndTransferInput {

@@ -3,7 +3,6 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import type { CheckInAndDeactivateRequest, UpdateUserRequest, User } from '@/api/generated';
 import { fetchAllPages } from '@/api/pages';
 import { queryKeys } from '@/api/query-keys';
-
 import { useApi } from '@/hooks/use-api';
 import { useOnlineWrite, type WriteFields } from '@/hooks/use-online-write';
 

@@ -1,6 +1,5 @@
 import type { Tool } from '@/api/generated';
 import { formatDayAndTime } from '@/lib/dates';
-
 import { formatCount } from '@/lib/text';
 
 /** Why `tool` cannot be checked out, or null if it can. */

@@ -1,5 +1,4 @@
 import type { ImportColumn, ImportField, ImportReport } from '@/api/generated';
-
 import { formatCount, formatNumber } from '@/lib/text';
 
 /** The index of the column that fills each field. */

@@ -1,5 +1,4 @@
 import type { Event, EventType, ListEventsData, Ticket } from '@/api/generated';
-
 import { getTicketFields, type PendingAction, type PendingPhoto } from '@/lib/pending-action';
 
 /** The fields that only a row derived from a queued action has. */

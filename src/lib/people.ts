@@ -1,5 +1,4 @@
 import type { Invite, User } from '@/api/generated';
-
 import { createTextMatcher, foldText } from '@/lib/search-text';
 import { formatNumber, joinDetails } from '@/lib/text';
 

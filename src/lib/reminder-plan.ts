@@ -1,5 +1,4 @@
 import type { Tool } from '@/api/generated';
-
 import { joinDetails } from '@/lib/text';
 
 /** iOS keeps no more scheduled notifications than this. */

@@ -1,7 +1,6 @@
 import type { Condition, Tool } from '@/api/generated';
-import { isToolMissing } from '@/lib/tool-state';
-
 import { describeCheckOutRefusal } from '@/lib/custody-text';
+import { isToolMissing } from '@/lib/tool-state';
 
 /** What the user has entered for one scanned tool. */
 export interface BatchEntry {

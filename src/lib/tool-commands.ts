@@ -1,5 +1,4 @@
 import type { CurrentUser, Tool } from '@/api/generated';
-
 import { isToolMissing } from '@/lib/tool-state';
 
 /** In the order of the menu. */

@@ -1,5 +1,4 @@
 import type { Tool } from '@/api/generated';
-
 import { foldText } from '@/lib/search-text';
 
 /** A tool with the keys that sorting and search need, computed once per version of the tool. */

@@ -1,5 +1,4 @@
 import type { Tool } from '@/api/generated';
-
 import { isAscii } from '@/lib/search-text';
 import { type ToolEntry, updateToolEntries } from '@/lib/tool-entries';
 

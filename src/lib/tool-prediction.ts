@@ -1,7 +1,6 @@
 import dayjs from 'dayjs';
 
 import type { ErrorCode, Tool } from '@/api/generated';
-
 import type { ActionDetails, PendingAction, PendingPhoto } from '@/lib/pending-action';
 
 /** The part of a `PendingAction` that decides its effect on a tool. */

@@ -1,8 +1,12 @@
 import type { Tool, ToolStatus } from '@/api/generated';
-
 import { splitSearchWords } from '@/lib/search-text';
 import type { ToolEntry } from '@/lib/tool-entries';
-import { isCountedUnderStatus, isToolMissing, isToolOverdue, isToolUnlabelled } from '@/lib/tool-state';
+import {
+  isCountedUnderStatus,
+  isToolMissing,
+  isToolOverdue,
+  isToolUnlabelled,
+} from '@/lib/tool-state';
 
 /** A tool must meet every criterion that is set. A false flag is the same as an absent one. */
 export interface ToolFilter {

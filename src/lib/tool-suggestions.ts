@@ -1,5 +1,4 @@
 import type { Tool } from '@/api/generated';
-
 import { createTextMatcher, foldText } from '@/lib/search-text';
 
 export type SuggestedAttribute = 'category' | 'location';

@@ -1,5 +1,4 @@
 import type { PendingAction, PendingPhoto } from '@/lib/pending-action';
-
 import type { SyncServices } from '@/sync/sync-store';
 
 /** The photo files of one user's queued actions. */

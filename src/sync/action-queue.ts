@@ -1,6 +1,5 @@
 import type { ActionRepository } from '@/db/action-repository';
 import { isActionFailed, type PendingAction } from '@/lib/pending-action';
-
 import { type ActionPhotos, getFileNames } from '@/sync/action-photos';
 import type { SyncStore } from '@/sync/sync-store';
 

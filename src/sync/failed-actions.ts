@@ -1,6 +1,5 @@
 import { MAX_PHOTO_COUNT } from '@/constants/limits';
 import { findParentCheckOut, isActionFailed, type PendingPhoto } from '@/lib/pending-action';
-
 import { type ActionQueue, NOT_ATTEMPTED } from '@/sync/action-queue';
 import { findLinkedActions } from '@/sync/queue-items';
 

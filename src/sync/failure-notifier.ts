@@ -1,6 +1,5 @@
 import type { Unsubscribe } from '@/device/subscription';
 import type { PendingAction } from '@/lib/pending-action';
-
 import { isActionStalled } from '@/sync/queue-items';
 import type { SyncStore } from '@/sync/sync-store';
 

@@ -2,7 +2,6 @@ import type { Api } from '@/api/api';
 import { hasErrorCode } from '@/api/errors';
 import type { Tool } from '@/api/generated';
 import { toolSchema } from '@/api/tool-schema';
-
 import type { SyncEngine } from '@/sync/sync-engine';
 
 export interface WriteContext {

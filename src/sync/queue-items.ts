@@ -4,7 +4,6 @@ import {
   type PendingAction,
   type PendingPhoto,
 } from '@/lib/pending-action';
-
 import type { SyncState } from '@/sync/sync-store';
 
 /** One row of the offline queue screen. */

@@ -3,7 +3,6 @@ import { ApiError, getErrorText, isRefusal, isSessionEnd } from '@/api/errors';
 import type { Tool } from '@/api/generated';
 import { coalesceCalls } from '@/lib/coalesce';
 import type { PendingAction } from '@/lib/pending-action';
-
 import type { ActionQueue } from '@/sync/action-queue';
 import { MissingPhotoError, sendAction } from '@/sync/send-action';
 import type { SyncStore } from '@/sync/sync-store';

@@ -2,7 +2,6 @@ import type { Api } from '@/api/api';
 import type { Tool } from '@/api/generated';
 import { toolSchema } from '@/api/tool-schema';
 import type { PendingAction, PendingPhoto } from '@/lib/pending-action';
-
 import type { ActionQueue } from '@/sync/action-queue';
 
 export class MissingPhotoError extends Error {

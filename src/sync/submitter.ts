@@ -6,7 +6,6 @@ import {
   type PendingAction,
 } from '@/lib/pending-action';
 import type { ToolIndex } from '@/lib/tool-index';
-
 import { type ActionQueue, NOT_ATTEMPTED } from '@/sync/action-queue';
 import type { FailureNotifier } from '@/sync/failure-notifier';
 import { findLinkedActions, getReason } from '@/sync/queue-items';

@@ -6,7 +6,6 @@ import { ToolRepository } from '@/db/tool-repository';
 import type { Unsubscribe } from '@/device/subscription';
 import { throttleCalls } from '@/lib/throttle';
 import type { ToolIndex } from '@/lib/tool-index';
-
 import { ActionPhotos } from '@/sync/action-photos';
 import { ActionQueue } from '@/sync/action-queue';
 import { FailureNotifier } from '@/sync/failure-notifier';

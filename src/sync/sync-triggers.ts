@@ -1,6 +1,5 @@
 import type { Unsubscribe } from '@/device/subscription';
 import { throttleCalls } from '@/lib/throttle';
-
 import type { SyncServices } from '@/sync/sync-store';
 
 interface TriggerHandlers {

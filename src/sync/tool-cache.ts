@@ -3,7 +3,6 @@ import { hasErrorCode } from '@/api/errors';
 import type { Tool, ToolPage } from '@/api/generated';
 import type { ToolRepository, ToolSnapshot } from '@/db/tool-repository';
 import { coalesceCalls } from '@/lib/coalesce';
-
 import type { SyncStore } from '@/sync/sync-store';
 
 interface ToolCacheOptions {

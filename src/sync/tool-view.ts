@@ -2,7 +2,6 @@ import type { Tool } from '@/api/generated';
 import type { PendingAction } from '@/lib/pending-action';
 import { ToolIndex } from '@/lib/tool-index';
 import { predictTool } from '@/lib/tool-prediction';
-
 import type { SyncStore } from '@/sync/sync-store';
 
 function selectToolIdsOnlyIn(
