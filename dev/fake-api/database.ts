@@ -8,8 +8,9 @@ import type {
   Tool,
 } from '@/api/generated';
 import type { StoredSession } from '@/db/session-repository';
+import { EVENT_DEFAULTS } from '@/lib/pending-rows';
 
-import { buildTool, EVENT_DEFAULTS, formatUuid } from './records';
+import { buildTool, formatUuid } from './records';
 import { requireRecord } from './refusal';
 
 /** The data of one organisation. Its methods check no rule, so tests can arrange any state. */

@@ -1,4 +1,4 @@
-import type { Event, Tool } from '@/api/generated';
+import type { Tool } from '@/api/generated';
 
 /** Formats `number` as a UUID, so that ids are the same in each run. */
 export function formatUuid(number: number): string {
@@ -34,20 +34,3 @@ export function buildTool(fields: Partial<Tool> = {}): Tool {
     ...fields,
   };
 }
-
-export const EVENT_DEFAULTS = {
-  previous_holder_id: null,
-  previous_holder_name: null,
-  recipient_id: null,
-  recipient_name: null,
-  forced: false,
-  condition: null,
-  note: null,
-  photo_keys: [],
-  due_at: null,
-  ticket_id: null,
-  ticket_reporter_id: null,
-  ticket_title: null,
-  ticket_severity: null,
-  ticket_status: null,
-} satisfies Partial<Event>;

@@ -23,12 +23,30 @@ const EVENT_TYPES: Record<PendingAction['kind'], EventType> = {
   mark_found: 'tool_found',
 };
 
+export const EVENT_DEFAULTS = {
+  previous_holder_id: null,
+  previous_holder_name: null,
+  recipient_id: null,
+  recipient_name: null,
+  forced: false,
+  condition: null,
+  note: null,
+  photo_keys: [],
+  due_at: null,
+  ticket_id: null,
+  ticket_reporter_id: null,
+  ticket_title: null,
+  ticket_severity: null,
+  ticket_status: null,
+} satisfies Partial<Event>;
+
 function selectPhotos(action: PendingAction, purpose: PendingPhoto['purpose']): PendingPhoto[] {
   return action.photos.filter((photo) => photo.purpose === purpose);
 }
 
 function createBaseEvent({ client_id, kind, tool, user, occurred_at }: PendingAction): EventRow {
   return {
+    ...EVENT_DEFAULTS,
     is_pending: true,
     id: client_id,
     client_id,
@@ -40,20 +58,6 @@ function createBaseEvent({ client_id, kind, tool, user, occurred_at }: PendingAc
     user_name: user.display_name,
     holder_id: tool.holder_id,
     holder_name: tool.holder_name,
-    previous_holder_id: null,
-    previous_holder_name: null,
-    recipient_id: null,
-    recipient_name: null,
-    forced: false,
-    condition: null,
-    note: null,
-    photo_keys: [],
-    due_at: null,
-    ticket_id: null,
-    ticket_reporter_id: null,
-    ticket_title: null,
-    ticket_severity: null,
-    ticket_status: null,
     occurred_at,
     synced_at: occurred_at,
   };
