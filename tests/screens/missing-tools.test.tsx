@@ -86,6 +86,19 @@ describe('a missing tool', () => {
     });
   });
 
+  it('stays found when an admin goes on to check it in with only a note', async () => {
+    await app.renderApp(app.admin, `/mark-found?toolId=${app.drill.id}`);
+
+    await pressButton('Found it, check it in');
+    await fillField('Note', 'Left in the yard');
+    await pressButton('Save check-in');
+
+    expect(app.database.getTool(app.drill.id)).toMatchObject({
+      holder_id: null,
+      missing_since: null,
+    });
+  });
+
   it('is written off with a reason', async () => {
     app.stubDrillRoute(WRITE_OFF_ROUTE, { status: 'retired', missing_since: null });
     await app.renderApp(app.admin, `/tools/${app.drill.id}`);

@@ -14,6 +14,7 @@ interface CheckInDraftOptions {
   toolId: string;
   isForced: boolean;
   defaultCondition: Condition | null;
+  defaultPresence?: CheckInValues['presence'];
 }
 
 function buildInput(toolId: string, values: CheckInValues, force: boolean): CheckInInput {
@@ -30,12 +31,22 @@ function addTicket(input: CheckInInput, { photoUris, ...ticket }: ProblemValues)
 }
 
 /** The two steps of a check-in: the return itself and, for a faulty tool, the problem report. */
-export function useCheckInDraft({ toolId, isForced, defaultCondition }: CheckInDraftOptions) {
+export function useCheckInDraft({
+  toolId,
+  isForced,
+  defaultCondition,
+  defaultPresence = 'back',
+}: CheckInDraftOptions) {
   const [isProblemStep, setIsProblemStep] = useState(false);
   const problemForm = useProblemForm();
   const { control, handleSubmit, setValue, reset } = useForm<CheckInValues>({
     resolver: zodResolver(createCheckInSchema(isForced)),
-    defaultValues: { photoUris: [], condition: defaultCondition, presence: 'missing', note: '' },
+    defaultValues: {
+      photoUris: [],
+      condition: defaultCondition,
+      presence: defaultPresence,
+      note: '',
+    },
   });
   const [photoUris, condition, note] = useWatch({
     control,

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import type { Tool } from '@/api/generated';
@@ -20,10 +21,16 @@ function describeResult(tool: Tool, { payload }: CheckInInput): string {
 /** Runs the check-in sheet. If the loan has ended meanwhile, a fault is sent as a problem report. */
 export function useCheckInSheet(cachedTool: Tool) {
   const { user, isAdmin } = useSession();
+  const { presence } = useLocalSearchParams<{ presence?: string }>();
   // Fixed when the sheet opens, so that a draft can never end a loan that began after it.
   const [holderId] = useState(cachedTool.holder_id ?? user.id);
   const isForced = isAdmin && holderId !== user.id;
-  const draft = useCheckInDraft({ toolId: cachedTool.id, isForced, defaultCondition: null });
+  const draft = useCheckInDraft({
+    toolId: cachedTool.id,
+    isForced,
+    defaultCondition: null,
+    defaultPresence: presence === 'back' ? 'back' : 'missing',
+  });
   const { submitAndClose, ...sheet } = useActionSheet(cachedTool, !draft.isEmpty);
   const refusal = describeCheckInRefusal(sheet.tool, isForced ? holderId : user.id);
 

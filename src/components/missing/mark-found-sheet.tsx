@@ -36,6 +36,8 @@ export function MarkFoundSheet({ tool: cachedTool }: { tool: Tool }) {
   const destinationText = describeDestination(tool, user.id);
   const commands = getToolCommands(tool, user).all;
   const nextStep = CUSTODY_STEPS.find(({ command }) => commands.includes(command));
+  // Without `presence`, a forced check-in would default to marking the tool as missing again.
+  const params = { toolId: tool.id, presence: 'back' };
 
   function markFound(closeSheet?: () => void) {
     return handleSubmit(({ note }) =>
@@ -83,11 +85,7 @@ export function MarkFoundSheet({ tool: cachedTool }: { tool: Tool }) {
           variant="tinted"
           size="regular"
           isDisabled={isSubmitting}
-          onPress={() =>
-            markFound(() =>
-              router.replace({ pathname: nextStep.pathname, params: { toolId: tool.id } }),
-            )
-          }
+          onPress={() => markFound(() => router.replace({ pathname: nextStep.pathname, params }))}
         />
       )}
     </ToolSheet>
