@@ -78,6 +78,13 @@ it("stays on the tool when the user declines to move another tool's label", asyn
   expect(getQrValue(drill)).toBeNull();
 });
 
+it('does not report a save while it asks whether to move a label', async () => {
+  await scanLabel(app, 'TAKEN');
+
+  expect(await screen.findByText('Label already in use')).toBeOnTheScreen();
+  expect(screen.queryByText('Saving…', { includeHiddenElements: true })).toBeNull();
+});
+
 it('keeps the tool on screen when another admin adds one that sorts first', async () => {
   app.database.addTool({ name: 'Angle Grinder', qr_value: null });
   await deliverServerChanges(app);

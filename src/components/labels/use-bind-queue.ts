@@ -12,7 +12,12 @@ export type BindQueue = ReturnType<typeof useBindQueue>;
 /** Goes through the unlabelled tools, binding each scanned label to the current one. */
 export function useBindQueue() {
   const unlabelledTools = useTools({ isUnlabelled: true });
-  const update = useUpdateTool(useLabelMoveDialog());
+  const confirmLabelMove = useLabelMoveDialog();
+  const [isConfirmingMove, setIsConfirmingMove] = useState(false);
+  const update = useUpdateTool((refusal) => {
+    setIsConfirmingMove(true);
+    return confirmLabelMove(refusal).finally(() => setIsConfirmingMove(false));
+  });
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [skippedIds, setSkippedIds] = useState<readonly string[]>([]);
   const [boundTools, setBoundTools] = useState<readonly Tool[]>([]);
@@ -64,7 +69,7 @@ export function useBindQueue() {
     boundCount: boundTools.length,
     waitingCount: waitingTools.length,
     skippedCount: unlabelledTools.length - waitingTools.length,
-    isSaving: update.isPending,
+    isSaving: update.isPending && !isConfirmingMove,
     errorMessage: update.error && getErrorMessage(update.error),
     selectTool,
     skipTool,
