@@ -41,6 +41,8 @@ export function Button({
   const theme = useTheme();
   const styles = useStyles();
   const color = LABEL_COLORS[variant];
+  // The spinner replaces the icon or else covers the label, so the button keeps its width.
+  const isLabelCovered = isLoading && !icon;
   return (
     <SpringPressable
       aria-label={accessibilityLabel ?? label}
@@ -57,13 +59,19 @@ export function Button({
           style={StyleSheet.absoluteFill}
         />
       )}
-      {isLoading && <ActivityIndicator aria-hidden color={theme.foreground[color]} />}
+      {isLoading && (
+        <ActivityIndicator
+          aria-hidden
+          color={theme.foreground[color]}
+          style={isLabelCovered && StyleSheet.absoluteFill}
+        />
+      )}
       {!isLoading && icon && <Icon name={icon} color={color} />}
       <Text
         variant={size === 'large' ? 'heading' : 'bodyStrong'}
         color={color}
         align="center"
-        style={styles.label}
+        style={[styles.label, isLabelCovered && styles.invisible]}
       >
         {label}
       </Text>
@@ -83,6 +91,7 @@ const useStyles = createThemedStyles((theme) => ({
     overflow: 'hidden',
   },
   label: { flexShrink: 1 },
+  invisible: { opacity: 0 },
   large: { minHeight: SIZE.mainButton },
   regular: { minHeight: SIZE.touchTarget },
   primary: { backgroundColor: FIXED_COLORS.brand },
