@@ -63,6 +63,7 @@ export function EventList({
           <LoadFallback subject="the history" error={query.error} onRetry={query.refetch} />
         )
       }
+      ListFooterComponentStyle={styles.footer}
       onRefresh={() => Promise.all([syncNow(), query.refetch()])}
       onEndReached={query.loadMore}
       isLoadingMore={query.isFetchingNextPage}
@@ -94,6 +95,7 @@ function EventSegment({ event, layout, isFirst, isLast }: EventSegmentProps) {
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.lg, paddingBottom: SPACING.lg },
+  footer: { flexGrow: 1 },
   segment: { gap: SPACING.sm },
   event: { paddingHorizontal: SPACING.lg },
   first: { paddingTop: SPACING.lg },

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useLayoutEffect, useRef } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CardSegment } from '@/components/ui/card-segment';
@@ -32,6 +33,7 @@ export function List<Item extends { id: string }>({
 }: ListProps<Item>) {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const refreshControl = useRefreshControl(onRefresh);
   const listRef = useRef<FlashListRef<Item>>(null);
   const itemCountRef = useRef(0);
@@ -57,6 +59,8 @@ export function List<Item extends { id: string }>({
           maintainVisibleContentPosition={{ disabled: true }}
           refreshControl={refreshControl}
           contentContainerStyle={{
+            // Centres the empty state, unless the keyboard would then cover it.
+            flexGrow: props.data.length === 0 && !isKeyboardVisible ? 1 : 0,
             paddingHorizontal: SPACING.lg,
             paddingBottom: insets.bottom + SPACING.lg,
           }}
