@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { LIMITED_FONT_SCALE } from '@/components/ui/font-scale';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { SpringPressable } from '@/components/ui/spring-pressable';
 import { Text } from '@/components/ui/text';
@@ -16,7 +17,7 @@ export function CameraButton({ label, icon, onPress }: CameraButtonProps) {
   return (
     <SpringPressable aria-label={label} onPress={() => onPress()} style={styles.button}>
       <Icon name={icon} size={18} color="white" />
-      <Text variant="bodyStrong" color="white">
+      <Text variant="bodyStrong" color="white" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
         {label}
       </Text>
     </SpringPressable>

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { LIMITED_FONT_SCALE } from '@/components/ui/font-scale';
 import { Text } from '@/components/ui/text';
 import { FIXED_COLORS, RADIUS, SPACING } from '@/constants/theme';
 
@@ -8,7 +9,13 @@ export function CameraCaption({ text }: { text: string | null | undefined }) {
   if (!text) return null;
   return (
     <View style={styles.caption}>
-      <Text variant="bodyStrong" color="white" align="center" numberOfLines={3}>
+      <Text
+        variant="bodyStrong"
+        color="white"
+        align="center"
+        numberOfLines={3}
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+      >
         {text}
       </Text>
     </View>

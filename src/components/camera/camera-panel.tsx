@@ -1,13 +1,18 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
+import { FontScaleLimit } from '@/components/ui/font-scale';
 import { CONTENT_COLUMN, RADIUS } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 /** A panel at the bottom of a running camera. Content that can outgrow it must scroll. */
 export function CameraPanel({ children }: PropsWithChildren) {
   const styles = useStyles();
-  return <View style={styles.panel}>{children}</View>;
+  return (
+    <View style={styles.panel}>
+      <FontScaleLimit>{children}</FontScaleLimit>
+    </View>
+  );
 }
 
 const useStyles = createThemedStyles((theme) => ({

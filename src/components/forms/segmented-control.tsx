@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { RadioButton } from '@/components/forms/radio-button';
+import { LIMITED_FONT_SCALE } from '@/components/ui/font-scale';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SHADOW, SIZE, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/use-theme';
@@ -35,6 +36,7 @@ export function SegmentedControl<Value extends string>({
             variant="bodyStrong"
             color={option.value === value ? 'blue' : 'secondary'}
             align="center"
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
           >
             {option.label}
           </Text>
@@ -55,7 +57,7 @@ const useStyles = createThemedStyles((theme) => ({
     flex: 1,
     minHeight: SIZE.touchTarget,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.control,
   },
   selected: { backgroundColor: theme.card, boxShadow: SHADOW.card },

@@ -1,8 +1,8 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
+import { MAX_FONT_SCALE } from '@/components/ui/font-scale';
 import { Icon, type IconName } from '@/components/ui/icon';
-import { MAX_FONT_SCALE } from '@/components/ui/text';
 import { RADIUS, SIZE, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BackButton } from '@/components/nav/back-button';
+import { LIMITED_FONT_SCALE } from '@/components/ui/font-scale';
 import { Text } from '@/components/ui/text';
 import { CONTENT_COLUMN, SPACING } from '@/constants/theme';
 
@@ -26,11 +27,17 @@ export function Header({ title, subtitle, onBack, action }: HeaderProps) {
           role="heading"
           variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
           numberOfLines={4}
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
         >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="muted" numberOfLines={2}>
+          <Text
+            variant="caption"
+            color="muted"
+            numberOfLines={2}
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         ) : null}

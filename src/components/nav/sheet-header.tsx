@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { LIMITED_FONT_SCALE } from '@/components/ui/font-scale';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACING } from '@/constants/theme';
@@ -22,11 +23,21 @@ export function SheetHeader({ title, subtitle, leading, onClose }: SheetHeaderPr
       <View style={styles.header}>
         {leading}
         <View style={styles.texts}>
-          <Text role="heading" variant="heading" numberOfLines={2}>
+          <Text
+            role="heading"
+            variant="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          >
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="caption" color="muted" numberOfLines={2}>
+            <Text
+              variant="caption"
+              color="muted"
+              numberOfLines={2}
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            >
               {subtitle}
             </Text>
           ) : null}

@@ -9,6 +9,7 @@ import { FormScrollView } from '@/components/forms/form-scroll-view';
 import { SheetHeader, type SheetHeaderProps } from '@/components/nav/sheet-header';
 import { useSheetMotion } from '@/components/nav/use-sheet-motion';
 import { Backdrop } from '@/components/ui/backdrop';
+import { FontScaleLimit } from '@/components/ui/font-scale';
 import { Overlay } from '@/components/ui/overlay';
 import { CONTENT_COLUMN, RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/use-theme';
@@ -65,7 +66,11 @@ export function Sheet({
             {children}
           </FormScrollView>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={styles.footer}>
+            <FontScaleLimit>{footer}</FontScaleLimit>
+          </View>
+        ) : null}
       </Animated.View>
     </KeyboardAvoidingView>
   );

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { RadioButton } from '@/components/forms/radio-button';
+import { LIMITED_FONT_SCALE } from '@/components/ui/font-scale';
 import { Text } from '@/components/ui/text';
 import { FIXED_COLORS, RADIUS, SIZE, SPACING } from '@/constants/theme';
 import type { ScanMode } from '@/hooks/use-scan-mode';
@@ -32,6 +33,7 @@ export function ScanModeSwitch({ mode, onChange }: ScanModeSwitchProps) {
               color="white"
               numberOfLines={1}
               style={value === mode && styles.selectedText}
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
             >
               {label}
             </Text>
@@ -54,7 +56,7 @@ const styles = StyleSheet.create({
   segment: {
     minHeight: SIZE.touchTarget - SPACING.sm,
     justifyContent: 'center',
-    paddingHorizontal: 18,
+    paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.round,
   },
   selected: { backgroundColor: FIXED_COLORS.white },

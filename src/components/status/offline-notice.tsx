@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { LIMITED_FONT_SCALE } from '@/components/ui/font-scale';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { CONTENT_COLUMN, RADIUS, SPACING } from '@/constants/theme';
@@ -22,7 +23,12 @@ export function OfflineNotice({ updatedAt }: { updatedAt?: number }) {
     <View style={styles.column}>
       <View accessible style={styles.notice}>
         <Icon name="cloud-offline" size={16} color="violet" />
-        <Text variant="captionStrong" color="violet" style={styles.text}>
+        <Text
+          variant="captionStrong"
+          color="violet"
+          style={styles.text}
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        >
           Offline · last synced {formatAge(dataTime, now)}
         </Text>
       </View>

@@ -2,9 +2,9 @@ import type { OpenTicket } from '@/api/generated';
 import { Field } from '@/components/forms/field';
 import { openTicket } from '@/components/tickets/open-ticket';
 import { Chip } from '@/components/ui/chip';
-import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
+import { StatusRow } from '@/components/ui/status-row';
 import { IconTile } from '@/components/ui/tile';
 import { PENDING_SYNC, SEVERITIES, TICKET_STATUSES } from '@/constants/appearance';
 import { useNow } from '@/hooks/use-now';
@@ -51,12 +51,13 @@ function OpenTicketRow({ ticket, hasLink }: OpenTicketRowProps) {
   const status = ticket.is_pending ? PENDING_SYNC : TICKET_STATUSES[ticket.status];
   const canOpen = hasLink && (isAdmin || ticket.reporter_id === user.id);
   return (
-    <Row
+    <StatusRow
       leading={<IconTile icon="construct" tone={severity.tone} />}
       title={ticket.title}
       subtitle={joinDetails(severity.label, formatAge(ticket.created_at, now))}
-      trailing={<Chip label={status.label} tone={status.tone} />}
       onPress={canOpen ? () => openTicket(ticket) : undefined}
-    />
+    >
+      <Chip label={status.label} tone={status.tone} />
+    </StatusRow>
   );
 }

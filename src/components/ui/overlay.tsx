@@ -3,6 +3,8 @@ import { Modal, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
 
+import { MAX_FONT_SCALE, MaxFontScaleContext } from '@/components/ui/font-scale';
+
 interface OverlayProps {
   /** The accessible name of the window. */
   label: string;
@@ -19,7 +21,7 @@ export function Overlay({ label, onClose, children }: PropsWithChildren<OverlayP
       onAccessibilityEscape={onClose}
       style={StyleSheet.absoluteFill}
     >
-      {children}
+      <MaxFontScaleContext value={MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
     </GestureHandlerRootView>
   );
   // iOS cannot present a Modal from a view controller that already presents a sheet route.

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FontScaleLimit } from '@/components/ui/font-scale';
 import { useRefreshControl } from '@/components/ui/use-refresh-control';
 import { CONTENT_COLUMN, SIZE, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/use-theme';
@@ -63,7 +64,9 @@ export function ScreenFooter({
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
       <View style={[styles.footer, !isAboveTabBar && { paddingBottom: insets.bottom }]}>
-        <View style={styles.footerContent}>{children}</View>
+        <View style={styles.footerContent}>
+          <FontScaleLimit>{children}</FontScaleLimit>
+        </View>
       </View>
     </KeyboardStickyView>
   );

@@ -3,6 +3,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastManager, { Toast } from 'toastify-react-native';
 
+import { FontScaleLimit } from '@/components/ui/font-scale';
 import type { IconName } from '@/components/ui/icon';
 import { RowContent } from '@/components/ui/row';
 import { IconTile } from '@/components/ui/tile';
@@ -40,11 +41,13 @@ function ToastCard({ kind, title, message }: ToastContent) {
   return (
     <View style={styles.column}>
       <View role="status" style={styles.card}>
-        <RowContent
-          leading={<IconTile icon={icon} tone={tone} />}
-          title={title}
-          subtitle={message}
-        />
+        <FontScaleLimit>
+          <RowContent
+            leading={<IconTile icon={icon} tone={tone} />}
+            title={title}
+            subtitle={message}
+          />
+        </FontScaleLimit>
       </View>
     </View>
   );
