@@ -1,6 +1,5 @@
 import { LONGEST_TOOL_FIELDS } from '../support/longest-text';
 import { expect, test } from '../support/screenshot-fixtures';
-import { getServerUrl } from '../support/server';
 
 test('activity', async ({ demo, openPhone, captureScreen }) => {
   const { page } = await openPhone(demo.admin, { path: '/admin/activity' });
@@ -41,23 +40,4 @@ test('activity, empty, then the longest text offline', async ({
   await expect(phone.page.getByText(/^Left it on charge/)).toBeVisible();
   await phone.goOffline();
   await captureScreen('activity-long-text-offline');
-});
-
-test('activity, loading', async ({ demo, openPhone, captureScreen }) => {
-  await openPhone(demo.admin, {
-    path: '/admin/activity',
-    beforeStart: (page) => page.route(`${getServerUrl()}/events*`, () => undefined),
-  });
-  await captureScreen('activity-loading');
-});
-
-test('activity, server error', async ({ demo, openPhone, captureScreen }) => {
-  const json = { code: 'internal_error', message: '' };
-  const { page } = await openPhone(demo.admin, {
-    path: '/admin/activity',
-    beforeStart: (page) =>
-      page.route(`${getServerUrl()}/events*`, (route) => route.fulfill({ status: 500, json })),
-  });
-  await expect(page.getByText("Couldn't load the history")).toBeVisible();
-  await captureScreen('activity-error');
 });

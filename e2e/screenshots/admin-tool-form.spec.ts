@@ -47,3 +47,12 @@ test('tool form, not found', async ({ demo, openPhone, captureScreen }) => {
   await expect(page.getByText("Can't find this tool")).toBeVisible();
   await captureScreen('tool-form-not-found');
 });
+
+test('tool form, saving', async ({ demo, openPhone, captureScreen }) => {
+  const { page } = await openPhone(demo.admin, { path: '/admin/tools/new' });
+  await page.getByRole('textbox', { name: 'Name' }).fill('Hammer Drill');
+  await page.getByLabel('Asset tag').fill('D-99');
+  await page.route('**/tools', () => undefined);
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await captureScreen('tool-form-saving');
+});

@@ -24,6 +24,10 @@ test('check-out: success toast', async ({ organisation, openPhone, captureScreen
   await confirmCheckOut(phone.page);
   await expect(phone.page.getByRole('status')).toBeVisible();
   await captureScreen('scan-toast');
+
+  await phone.goOffline();
+  await expect(phone.page.getByText(/^Offline/)).toBeVisible();
+  await captureScreen('scan-toast-offline');
 });
 
 test('check-out: not working, as an admin', async ({ organisation, openPhone, captureScreen }) => {

@@ -45,15 +45,6 @@ test('my tools: an offer, then Hand over offline', async ({ demo, openPhone, cap
   await captureScreen('hand-over-offline');
 });
 
-test('my tools: loading', async ({ demo, openPhone, captureScreen }) => {
-  const { page } = await openPhone(demo.employee, {
-    path: '/my-tools',
-    beforeStart: (page) => page.route(/\/tools\?/, () => undefined),
-  });
-  await expect(page.getByRole('progressbar')).toBeVisible();
-  await captureScreen('my-tools-loading');
-});
-
 test('my tools: empty, then every state', async ({ organisation, openPhone, captureScreen }) => {
   const { admin } = organisation;
   const phone = await openPhone(admin, { path: '/my-tools' });

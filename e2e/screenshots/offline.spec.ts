@@ -1,3 +1,5 @@
+import { getQueuePrefix } from '@/db/storage-keys';
+
 import { LONGEST_TOOL_FIELDS } from '../support/longest-text';
 import {
   checkInAsFaulty,
@@ -5,6 +7,7 @@ import {
   openQueue,
   pressBack,
   waitUntilStored,
+  writeStoredValue,
 } from '../support/offline-steps';
 import { expect, test } from '../support/screenshot-fixtures';
 
@@ -88,4 +91,17 @@ test('offline: refused and stalled actions', async ({ organisation, openPhone, c
   await page.getByRole('button', { name: 'Discard it' }).click();
   await expect(page.getByText('Nothing waiting to send')).toBeVisible();
   await captureScreen('queue-empty');
+});
+
+test('offline: an unreadable action', async ({ demo, openPhone, captureScreen }) => {
+  const { user } = demo.employee;
+  const phone = await openPhone(demo.employee);
+  const { page } = phone;
+  const entry = { key: `${getQueuePrefix(user.id)}corrupt`, value: 'invalid JSON' };
+  await waitUntilStored(page, user.id);
+  await page.evaluate(writeStoredValue, entry);
+  await waitUntilStored(page, entry.value);
+  await phone.restartApp('/queue');
+  await expect(page.getByText("1 saved action can't be read")).toBeVisible();
+  await captureScreen('queue-unreadable');
 });

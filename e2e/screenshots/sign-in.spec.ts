@@ -49,3 +49,21 @@ test('sign-in: first time after an invite', async ({ organisation, openPhone, ca
   await expect(phone.page.getByLabel('Your name')).toHaveValue('Luis');
   await captureScreen('sign-in-name');
 });
+
+test('sign-in: deactivated', async ({ organisation, openPhone, captureScreen }) => {
+  const { user } = await organisation.addMember('Luis Ortega');
+  await organisation.admin.patch(`/users/${user.id}`, { active: false });
+  const phone = await openPhone(null);
+  await phone.signIn(user.email);
+  await expect(phone.page.getByText("Can't sign in")).toBeVisible();
+  await captureScreen('sign-in-deactivated');
+});
+
+test('sign-in: after a session ends', async ({ organisation, openPhone, captureScreen }) => {
+  const json = { code: 'unauthenticated', message: '' };
+  const { page } = await openPhone(organisation.admin, {
+    beforeStart: (page) => page.route(/\/tools\?/, (route) => route.fulfill({ status: 401, json })),
+  });
+  await expect(page.getByText('Your session has ended')).toBeVisible();
+  await captureScreen('sign-in-session-ended');
+});

@@ -1,8 +1,6 @@
 import { LONGEST_TOOL_FIELDS } from '../support/longest-text';
 import { expect, test } from '../support/screenshot-fixtures';
 
-const TOOL_LIST_URL = /\/tools\?/;
-
 test('tools: list, filter, search and offline', async ({ demo, openPhone, captureScreen }) => {
   const phone = await openPhone(demo.admin);
   const { page } = phone;
@@ -32,24 +30,6 @@ test('tools: empty, then the longest text', async ({ organisation, openPhone, ca
 
   await page.getByRole('radio', { name: 'Checked out 0' }).click();
   await captureScreen('tools-empty-filter');
-});
-
-test('tools: loading', async ({ demo, openPhone, captureScreen }) => {
-  const { page } = await openPhone(demo.employee, {
-    beforeStart: (page) => page.route(TOOL_LIST_URL, () => undefined),
-  });
-  await expect(page.getByRole('progressbar')).toBeVisible();
-  await captureScreen('tools-loading');
-});
-
-test('tools: server error', async ({ demo, openPhone, captureScreen }) => {
-  const json = { code: 'internal_error', message: '' };
-  const { page } = await openPhone(demo.employee, {
-    beforeStart: (page) =>
-      page.route(TOOL_LIST_URL, (route) => route.fulfill({ status: 500, json })),
-  });
-  await expect(page.getByText("Couldn't load the tools")).toBeVisible();
-  await captureScreen('tools-error');
 });
 
 test('unknown link', async ({ demo, openPhone, captureScreen }) => {

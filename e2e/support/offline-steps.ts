@@ -16,6 +16,13 @@ function readStoredValues(): Promise<string> {
   });
 }
 
+/** Runs in the page, and writes to the same store. */
+export function writeStoredValue({ key, value }: { key: string; value: string }): void {
+  const connection = indexedDB.open('keyval-store');
+  connection.onsuccess = () =>
+    connection.result.transaction('keyval', 'readwrite').objectStore('keyval').put(value, key);
+}
+
 /** Caches are written in the background, so a restart must wait until they contain `text`. */
 export async function waitUntilStored(page: Page, text: string): Promise<void> {
   // Opening the database before the app has would create it without its object store.
