@@ -1,4 +1,6 @@
-from sqlalchemy import Engine, create_engine, make_url
+import psycopg
+from sqlalchemy import Engine, create_engine, event, make_url
+from sqlalchemy.exc import DisconnectionError
 
 # Requests beyond this many wait for a connection, and answer 503 after the timeout.
 _POOL_SIZE = 5
@@ -27,7 +29,7 @@ def create_database_engine(
     Without `has_timeouts`, statements and transactions may take any time, as migrations need.
     """
     options = f"-c timezone=UTC {_SERVER_TIMEOUTS if has_timeouts else ''}"
-    return create_engine(
+    engine = create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
         connect_args={"options": options, **_NETWORK_TIMEOUTS},
         isolation_level="AUTOCOMMIT" if is_autocommit else "READ COMMITTED",
@@ -36,3 +38,18 @@ def create_database_engine(
         pool_timeout=_POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
     )
+    event.listen(engine, "checkout", _reject_closed_connection)
+    return engine
+
+
+def _reject_closed_connection(connection: psycopg.Connection, *_pool_arguments: object) -> None:
+    """Make the pool replace a connection that the server has closed, as it does in a restart.
+
+    `pool_pre_ping` would add a round trip to every request.
+    """
+    try:
+        # The first read takes the server's termination message, and the second finds EOF.
+        connection.pgconn.consume_input()
+        connection.pgconn.consume_input()
+    except psycopg.OperationalError as error:
+        raise DisconnectionError from error

@@ -1,20 +1,8 @@
 """Under each fault, the stored events are exactly the writes that were acknowledged."""
 
-from sqlalchemy import text
-
 from dev.server.processes import wait_until
 from system_tests.support.write_load import run_write_load
-
-
-def terminate_database_connections(deployment):
-    with deployment.engine.connect() as connection:
-        connection.execute(
-            text("""
-                SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-                WHERE datname = current_database() AND pid <> pg_backend_pid()
-                    AND backend_type = 'client backend'
-            """)
-        )
+from tests.support.databases import terminate_other_connections
 
 
 def kill_oldest_worker(deployment):
@@ -50,7 +38,7 @@ def test_killed_server_loses_and_duplicates_no_write(deployment, admin):
 
 def test_dropped_database_connections_lose_and_duplicate_no_write(deployment, admin):
     with run_write_load(admin) as load:
-        repeat_until_a_write_fails(load, lambda: terminate_database_connections(deployment))
+        repeat_until_a_write_fails(load, lambda: terminate_other_connections(deployment.engine))
 
     assert sorted(load.list_stored_ids()) == sorted(load.acknowledged_ids)
 

@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import func, select
 
 from tests.support.actions import check_out
+from tests.support.databases import terminate_other_connections
 
 
 @pytest.fixture
@@ -33,3 +34,10 @@ def test_read_does_not_wait_behind_writes(engine, employee, exhaust_pool):
 def test_connection_has_a_30_second_timeout(engine, name):
     with engine.connect() as connection:
         assert connection.scalar(select(func.current_setting(name))) == "30s"
+
+
+def test_read_succeeds_after_the_database_closed_its_idle_connections(admin, engine):
+    admin.get("/me")
+    terminate_other_connections(engine)
+
+    assert admin.get("/me").status_code == 200

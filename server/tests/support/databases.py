@@ -21,3 +21,15 @@ def delete_all_rows(engine):
         for table in reversed(Base.metadata.sorted_tables):
             connection.execute(delete(table))
         connection.execute(text("ALTER TABLE events ENABLE TRIGGER events_append_only"))
+
+
+def terminate_other_connections(engine):
+    """End every other connection to the database of `engine`, and wait for each to exit."""
+    with engine.connect() as connection:
+        connection.execute(
+            text("""
+                SELECT pg_terminate_backend(pid, timeout => 10000) FROM pg_stat_activity
+                WHERE datname = current_database() AND pid <> pg_backend_pid()
+                    AND backend_type = 'client backend'
+            """)
+        )
