@@ -16,6 +16,7 @@ test('sign-in: email, code and a new organisation', async ({ openPhone, captureS
 
   await page.getByLabel('6-digit code').fill(code);
   await page.getByLabel('Organisation name').fill('Northside Electric');
+  await page.getByLabel('Your name').clear();
   await page.getByRole('button', { name: 'Create organisation' }).click();
   await expect(page.getByText('Enter your name')).toBeVisible();
   await captureScreen('sign-in-create-organisation');
