@@ -97,7 +97,7 @@ it('closes with "Pending sync" at once when offline', async () => {
   await confirmAsGood();
 
   expect(app.getPathname()).toBe(`/tools/${drill.id}`);
-  expect(await screen.findByText('Pending sync · saved on this phone')).toBeOnTheScreen();
+  expect(await screen.findByText('Saved · Pending sync')).toBeOnTheScreen();
 });
 
 it('does not mistake its own pending check-out for a refusal', async () => {

@@ -41,7 +41,7 @@ export function CheckInSheet({ tool: cachedTool }: { tool: Tool }) {
       tool={tool}
       {...(isProblemStep
         ? { title: 'Report problem', detail: tool.name, onBack: draft.leaveProblemStep }
-        : { title, detail: describeReturnLocation(tool) })}
+        : { title, detail: draft.recordsCondition ? describeReturnLocation(tool) : null })}
       scrollRef={scrollRef}
       footer={
         <>

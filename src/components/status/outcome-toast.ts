@@ -10,6 +10,6 @@ export function showOutcomeToast(status: 'synced' | 'pending', text: SuccessText
   showToast(
     status === 'synced'
       ? { kind: 'success', ...text }
-      : { kind: 'pending', title: text.title, message: 'Pending sync · saved on this phone' },
+      : { kind: 'pending', title: text.title, message: 'Saved · Pending sync' },
   );
 }

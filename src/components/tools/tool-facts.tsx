@@ -14,7 +14,7 @@ function listFacts(tool: Tool, now: number): [label: string, value: string | nul
   const { due_at: dueAt, default_due_days: dueDays, last_condition: condition } = tool;
   return [
     ['Due back', dueAt && capitalizeText(formatDayAndTime(dueAt, now))],
-    ['Loan period', dueDays && !tool.holder_id ? formatCount(dueDays, 'day') : null],
+    ['Due period', dueDays && !tool.holder_id ? formatCount(dueDays, 'day') : null],
     ['Location', tool.location],
     ['Last condition', condition ? CONDITIONS[condition].label : 'Not checked'],
     ['Manufacturer', tool.manufacturer],

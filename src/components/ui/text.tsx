@@ -11,7 +11,7 @@ const MAX_FONT_SIZE = 40;
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPOGRAPHY;
   color?: ForegroundColor;
-  align?: 'center' | 'right';
+  align?: 'center';
 }
 
 export function Text({ variant = 'body', color = 'primary', align, style, ...props }: TextProps) {

@@ -70,7 +70,7 @@ export function PeopleList({ people, onRefresh }: PeopleListProps) {
         ListEmptyComponent={
           <NoMatches
             subject="users"
-            message={query ? 'Check the spelling, or try another filter.' : 'Try another filter.'}
+            message={filter === 'all' ? 'Check the spelling.' : 'Try another filter.'}
           />
         }
         ListFooterComponent={people.length === 1 && filter === 'all' && !query ? NoTeam : null}
