@@ -13,6 +13,7 @@ from pegboard import sockets, tasks
 from pegboard.errors import ClientIdReusedError, UserDeactivatedError
 from pegboard.models import IdempotencyRecord, User
 from pegboard.services.context import ActingUser, WriteContext, increment_revision
+from pegboard.write_locks import hold_write_lock
 
 Operation = Callable[[WriteContext], BaseModel]
 
@@ -50,15 +51,13 @@ def execute_idempotent_write(session: Session, origin: WriteOrigin, operation: O
 
     A repeated request gets the stored response. A refusal rolls back and stores nothing.
     """
-    try:
+    with hold_write_lock(origin.user.org_id), session:
         write, stored_json = _begin_write(session, origin)
         if stored_json is not None:
             return stored_json
         response_json = operation(write).model_dump_json()
         _store_response(session, origin, response_json)
         session.commit()
-    finally:
-        session.close()
 
     tasks.enqueue_mails(write.mails)
     if write.should_broadcast:

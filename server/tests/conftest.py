@@ -1,3 +1,5 @@
+from contextlib import nullcontext
+
 import pytest
 import time_machine
 
@@ -68,6 +70,12 @@ def clock():
     """Freeze time at START_TIME; `clock.shift` and `clock.move_to` change it."""
     with time_machine.travel(START_TIME, tick=False) as traveller:
         yield traveller
+
+
+@pytest.fixture(autouse=True)
+def _disable_write_locks(monkeypatch):
+    """Let parallel requests race in the database, as they do from separate workers."""
+    monkeypatch.setattr("pegboard.idempotency.hold_write_lock", nullcontext)
 
 
 @pytest.fixture
