@@ -43,7 +43,7 @@ test('ten tools checked out offline sync on reconnecting', async ({ organisation
 
   await page.getByRole('button', { name: 'Check out 10 tools as Good' }).click();
 
-  await expect(page.getByRole('status')).toContainText(/10 tools checked out.*Pending sync/);
+  await expect(page.getByRole('status')).toContainText('10 tools checked outSaved · Pending sync');
   expect(await countHeldTools(luis)).toBe(0);
   await phone.goOnline();
   await expect.poll(() => countHeldTools(luis)).toBe(10);
