@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BackButton } from '@/components/nav/back-button';
+import { HeaderSubtitle } from '@/components/nav/header-subtitle';
 import { LIMITED_FONT_SCALE } from '@/components/ui/font-scale';
 import { Text } from '@/components/ui/text';
 import { CONTENT_COLUMN, SPACING } from '@/constants/theme';
@@ -31,16 +32,7 @@ export function Header({ title, subtitle, onBack, action }: HeaderProps) {
         >
           {title}
         </Text>
-        {subtitle ? (
-          <Text
-            variant="caption"
-            color="muted"
-            numberOfLines={2}
-            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-          >
-            {subtitle}
-          </Text>
-        ) : null}
+        {subtitle ? <HeaderSubtitle text={subtitle} /> : null}
       </View>
       {action}
     </View>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { HeaderSubtitle } from '@/components/nav/header-subtitle';
 import { LIMITED_FONT_SCALE } from '@/components/ui/font-scale';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
@@ -31,16 +32,7 @@ export function SheetHeader({ title, subtitle, leading, onClose }: SheetHeaderPr
           >
             {title}
           </Text>
-          {subtitle ? (
-            <Text
-              variant="caption"
-              color="muted"
-              numberOfLines={2}
-              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-            >
-              {subtitle}
-            </Text>
-          ) : null}
+          {subtitle ? <HeaderSubtitle text={subtitle} /> : null}
         </View>
         <IconButton icon="close" label="Close" variant="round" onPress={onClose} />
       </View>
